@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import type { EndpointTable } from '../endpoint.ts';
+import { id } from '../fields.ts';
+import { limits } from '../limits.ts';
+import { refusalCodeSchema } from '../refusals.ts';
+import { transactionSchema, transactionTypes } from './transaction.ts';
+
+// A query string has no numbers, so this is the one place where digits are read as one.
+const digits = z.string().regex(/^\d+$/u).transform(Number);
+const pageSize = z.union([z.number(), digits]).pipe(z.int().min(1).max(limits.pageRows));
+
+export const activityEndpoints = {
+  listTransactions: {
+    summary: 'A page of transactions, newest first. Pass `nextCursor` as `cursor` for the next.',
+    method: 'GET',
+    path: '/transactions',
+    access: 'accountHolder',
+    input: z.strictObject({
+      potId: id.optional(),
+      type: z.enum(transactionTypes).optional(),
+      cursor: id.optional(),
+      limit: pageSize.default(30),
+    }),
+    output: z.object({ transactions: z.array(transactionSchema), nextCursor: id.nullable() }),
+    refusals: ['not_found'],
+  },
+  getTransaction: {
+    summary: 'One transaction.',
+    method: 'GET',
+    path: '/transactions/:transactionId',
+    access: 'accountHolder',
+    input: z.strictObject({ transactionId: id }),
+    output: transactionSchema,
+    refusals: ['not_found'],
+  },
+  resolveKey: {
+    summary: 'Learn what came of a move or payment. An unused key is voided, so it can never pay.',
+    method: 'POST',
+    path: '/idempotency-keys/:idempotencyKey/resolution',
+    access: 'accountHolder',
+    input: z.strictObject({ idempotencyKey: id }),
+    output: z.discriminatedUnion('outcome', [
+      z.object({ outcome: z.literal('done'), transaction: transactionSchema }),
+      z.object({ outcome: z.literal('refused'), code: refusalCodeSchema }),
+      z.object({ outcome: z.literal('void') }),
+    ]),
+    refusals: ['idempotency_key_reused'],
+  },
+} as const satisfies EndpointTable;

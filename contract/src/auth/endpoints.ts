@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import type { EndpointTable } from '../endpoint.ts';
+import { id, language, nothing, ruled } from '../fields.ts';
+import { parseCode, parseEmail, parsePassword } from '../rules/credentials.ts';
+
+const refreshToken = z.string().max(100);
+const publicKey = z.string().regex(/^[\da-f]{64}$/u, 'must be an Ed25519 key in lower-case hex');
+
+const credentials = z.strictObject({
+  email: ruled(parseEmail),
+  password: ruled(parsePassword),
+  language: language.default('en'),
+});
+const challenge = z.strictObject({ challengeId: id });
+
+const tokensSchema = z.object({ accessToken: z.string(), refreshToken });
+export type Tokens = z.output<typeof tokensSchema>;
+
+export const authEndpoints = {
+  register: {
+    summary: 'Start registering, and e-mail a code. A known address gets the same answer.',
+    method: 'POST',
+    path: '/auth/register',
+    access: 'anyone',
+    input: credentials,
+    output: challenge,
+    refusals: ['too_many_codes'],
+  },
+  logIn: {
+    summary: 'Check the password, and e-mail a code.',
+    method: 'POST',
+    path: '/auth/login',
+    access: 'anyone',
+    input: credentials,
+    output: challenge,
+    refusals: ['invalid_credentials', 'too_many_codes'],
+  },
+  resendCode: {
+    summary: 'E-mail a new code, within an hour of registering or logging in.',
+    method: 'POST',
+    path: '/auth/resend',
+    access: 'anyone',
+    input: challenge,
+    output: nothing,
+    refusals: ['code_expired', 'too_many_codes'],
+  },
+  confirmCode: {
+    summary: 'Finish registering or logging in, and sign this phone in.',
+    method: 'POST',
+    path: '/auth/confirm',
+    access: 'anyone',
+    input: challenge.extend({ code: ruled(parseCode) }),
+    output: tokensSchema,
+    refusals: ['wrong_code', 'code_expired'],
+  },
+  refresh: {
+    summary: 'Trade a refresh token for new tokens.',
+    method: 'POST',
+    path: '/auth/refresh',
+    access: 'anyone',
+    input: z.strictObject({ refreshToken }),
+    output: tokensSchema,
+    refusals: ['refresh_refused'],
+  },
+  logOut: {
+    summary: 'Sign out the phone that holds this refresh token.',
+    method: 'POST',
+    path: '/auth/logout',
+    access: 'anyone',
+    input: z.strictObject({ refreshToken }),
+    output: nothing,
+    refusals: [],
+  },
+  setPasscodeKey: {
+    summary: "Register this phone's first key. Sending the same key again is harmless.",
+    method: 'POST',
+    path: '/auth/keys/passcode',
+    access: 'accountHolder',
+    input: z.strictObject({ publicKey, refreshToken }),
+    output: nothing,
+    refusals: ['refresh_refused', 'passcode_already_set'],
+  },
+  setBiometricKey: {
+    summary: 'Register the key that biometrics guard on this phone.',
+    method: 'PUT',
+    path: '/auth/keys/biometric',
+    access: 'accountHolder',
+    signed: true,
+    input: z.strictObject({ publicKey }),
+    output: nothing,
+    refusals: [],
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,76 @@
+import { hasBody, type Endpoint } from '../endpoint.ts';
+import { NoAnswer, problemSchema, Refusal } from '../refusals.ts';
+
+const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 90_000;
+
+export type Fields = Record<string, string | number | null | undefined | Uint8Array<ArrayBuffer>>;
+
+/** One HTTP exchange. It rejects with a `Refusal` or with `NoAnswer`, and never retries. */
+export async function send(
+  baseUrl: string,
+  endpoint: Endpoint,
+  input: Fields,
+  headers: Record<string, string> = {},
+): Promise<unknown> {
+  const { path, contentType, body } = encode(endpoint, input);
+  const timeoutMs = endpoint.uploadField ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS;
+
+  const { ok, json } = await fetchJson(baseUrl + path, timeoutMs, {
+    method: endpoint.method,
+    headers: contentType ? { ...headers, 'content-type': contentType } : headers,
+    body,
+  });
+  if (ok) return json;
+
+  const problem = problemSchema.safeParse(json);
+  throw problem.success ? new Refusal(problem.data.code, problem.data.errors) : new NoAnswer(json);
+}
+
+interface Encoded {
+  path: string;
+  contentType?: string;
+  body?: string | Uint8Array<ArrayBuffer>;
+}
+
+function encode(endpoint: Endpoint, input: Fields): Encoded {
+  const inUrl = (field: string): string => encodeURIComponent(String(input[field]));
+
+  const path = endpoint.path.replace(/:(\w+)/gu, (_, field: string) => inUrl(field));
+  const segments = endpoint.path.split('/');
+  const others = Object.keys(input).filter(
+    (field) => input[field] !== undefined && !segments.includes(`:${field}`),
+  );
+
+  if (endpoint.uploadField) {
+    const body = input[endpoint.uploadField] as Uint8Array<ArrayBuffer>;
+    return { path, contentType: 'application/octet-stream', body };
+  }
+
+  if (hasBody(endpoint)) {
+    const body = JSON.stringify(Object.fromEntries(others.map((field) => [field, input[field]])));
+    return { path, contentType: 'application/json', body };
+  }
+
+  const query = others.map((field) => `${field}=${inUrl(field)}`).join('&');
+  return { path: query ? `${path}?${query}` : path };
+}
+
+async function fetchJson(
+  url: string,
+  timeoutMs: number,
+  request: RequestInit,
+): Promise<{ ok: boolean; json: unknown }> {
+  // Hermes has no AbortSignal.timeout.
+  const abort = new AbortController();
+  const timer = setTimeout(() => abort.abort(), timeoutMs);
+
+  try {
+    const response = await fetch(url, { ...request, signal: abort.signal });
+    return { ok: response.ok, json: await response.json() };
+  } catch (error) {
+    throw new NoAnswer(error);
+  } finally {
+    clearTimeout(timer);
+  }
+}

@@ -1,0 +1,27 @@
+import type { z } from 'zod';
+import type { RefusalCode } from './refusals.ts';
+
+/** Who may call: anyone, a signed-in phone, or a signed-in phone of an approved customer. */
+export type Access = 'anyone' | 'signedIn' | 'accountHolder';
+
+export interface Endpoint {
+  summary: string;
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  access: Access;
+  /** The request needs a signature by the passcode's key or the biometric key. */
+  signed?: true;
+  /** Fields named in the path travel there; the others in the query (GET, DELETE) or as JSON. */
+  input: z.ZodType;
+  /** The input field whose bytes are the body, in place of JSON. */
+  uploadField?: string;
+  output: z.ZodType;
+  /** Those particular to this endpoint, beside what follows from `access` and `signed`. */
+  refusals: readonly RefusalCode[];
+}
+
+export type EndpointTable = Record<string, Endpoint>;
+
+export function hasBody(endpoint: Endpoint): boolean {
+  return endpoint.method !== 'GET' && endpoint.method !== 'DELETE';
+}

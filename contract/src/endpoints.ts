@@ -1,0 +1,28 @@
+import type { z } from 'zod';
+import { activityEndpoints } from './activity/endpoints.ts';
+import { authEndpoints } from './auth/endpoints.ts';
+import { onboardingEndpoints } from './onboarding/endpoints.ts';
+import { potEndpoints } from './pots/endpoints.ts';
+import { topupEndpoints } from './topups/endpoints.ts';
+import { transferEndpoints } from './transfers/endpoints.ts';
+
+/** The whole API. The server's routes and the typed client derive from this table. */
+export const endpoints = {
+  ...authEndpoints,
+  ...onboardingEndpoints,
+  ...potEndpoints,
+  ...transferEndpoints,
+  ...topupEndpoints,
+  ...activityEndpoints,
+};
+
+export type Endpoints = typeof endpoints;
+export type EndpointName = keyof Endpoints;
+
+export const endpointNames = Object.keys(endpoints) as EndpointName[];
+
+/** What a caller sends. */
+export type Input<Name extends EndpointName> = z.input<Endpoints[Name]['input']>;
+/** The same, once the server has checked it and applied the rules. */
+export type CheckedInput<Name extends EndpointName> = z.output<Endpoints[Name]['input']>;
+export type Output<Name extends EndpointName> = z.output<Endpoints[Name]['output']>;

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { limits } from './limits.ts';
+import { reasons, type Parsed } from './rules/parsed.ts';
+
+/** Text on the wire that must pass one of the rules, and is read as that rule's value. */
+export function ruled<Value>(rule: (text: string) => Parsed<Value>): z.ZodType<Value, string> {
+  return z.string().transform((text, context) => valueOrIssue(rule(text), context));
+}
+
+export function valueOrIssue<Value>(
+  parsed: Parsed<Value>,
+  context: z.RefinementCtx,
+  path: string[] = [],
+): Value {
+  if (parsed.ok) return parsed.value;
+
+  context.addIssue({ code: 'custom', message: reasons[parsed.reason], path });
+  return z.NEVER;
+}
+
+// Lower case, so that ids compare as text just as they do in PostgreSQL.
+export const id = z.uuid().toLowerCase();
+export const instant = z.iso.datetime();
+export const cents = z.int();
+export const amountCents = z.int().min(1).max(limits.amountCents);
+export const nothing = z.strictObject({});
+
+export const languages = ['en', 'nl'] as const;
+export type Language = (typeof languages)[number];
+export const language = z.enum(languages);

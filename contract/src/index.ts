@@ -1,0 +1,70 @@
+export { BANK_TIME_ZONE, dayOf, daySchema, type Day } from './day.ts';
+export { languages, type Language } from './fields.ts';
+export { limits } from './limits.ts';
+
+export { centsToDecimal, parseAmount } from './rules/amount.ts';
+export { isAdult, parseBirthDate } from './rules/birth-date.ts';
+export { countries, parseCountry } from './rules/countries.ts';
+export { parseCode, parseEmail, parsePassword } from './rules/credentials.ts';
+export { formatIban, parseIban } from './rules/iban.ts';
+export { reasons, type Parsed, type Reason } from './rules/parsed.ts';
+export { formatPhone, parsePhone } from './rules/phone.ts';
+export { parsePostcode } from './rules/postcode.ts';
+export {
+  lengthOf,
+  parseDescription,
+  parseName,
+  parsePotName,
+  potNameKey,
+  salvageText,
+} from './rules/text.ts';
+
+export { hasBody, type Access, type Endpoint } from './endpoint.ts';
+export {
+  endpointNames,
+  endpoints,
+  type CheckedInput,
+  type EndpointName,
+  type Endpoints,
+  type Input,
+  type Output,
+} from './endpoints.ts';
+export { NoAnswer, Refusal, type FieldError, type RefusalCode } from './refusals.ts';
+
+export { createClient, type Client } from './client/client.ts';
+export type { Session } from './client/session.ts';
+
+export {
+  transactionTypes,
+  type FailureReason,
+  type Receipt,
+  type Transaction,
+  type TransactionState,
+  type TransactionType,
+} from './activity/transaction.ts';
+export type { Tokens } from './auth/endpoints.ts';
+export {
+  canonicalRequest,
+  derivePasscodeKey,
+  publicKeyOf,
+  randomSecret,
+  SIGNATURE_HEADER,
+  signRequest,
+  type SigningKey,
+} from './auth/signing.ts';
+export {
+  photoKinds,
+  TERMS_VERSION,
+  type Customer,
+  type KycState,
+  type PhotoKind,
+  type Profile,
+} from './onboarding/endpoints.ts';
+export {
+  potColours,
+  type AccountState,
+  type Overview,
+  type Pot,
+  type PotColour,
+} from './pots/endpoints.ts';
+export type { Topup, TopupStatus } from './topups/endpoints.ts';

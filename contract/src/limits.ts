@@ -1,0 +1,29 @@
+/** Every stated limit of the bank. All of them are inclusive. */
+export const limits = {
+  amountCents: 999_999_999_99,
+  transferCents: 25_000_00,
+  dailyPaymentsCents: 50_000_00,
+  topupCents: 50_000_00,
+
+  livePots: 100,
+  pageRows: 100,
+
+  potNameLength: 30,
+  nameLength: 70,
+  descriptionLength: 140,
+  emailLength: 254,
+  passwordMinLength: 10,
+  passwordMaxLength: 256,
+
+  jsonBytes: 64 * 1024,
+  photoBytes: 10 * 1024 * 1024,
+  photoPixels: 50_000_000,
+
+  minimumAgeYears: 18,
+  identitySubmissions: 2,
+
+  codeDigits: 6,
+  codeTries: 5,
+  passcodeDigits: 5,
+  passcodeTries: 5,
+} as const;

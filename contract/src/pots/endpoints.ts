@@ -1,0 +1,102 @@
+import { z } from 'zod';
+import { receiptSchema } from '../activity/transaction.ts';
+import type { EndpointTable } from '../endpoint.ts';
+import { amountCents, cents, id, instant, nothing, ruled } from '../fields.ts';
+import { parsePotName } from '../rules/text.ts';
+
+export const potColours = [
+  'forest',
+  'ocean',
+  'plum',
+  'berry',
+  'coral',
+  'amber',
+  'teal',
+  'slate',
+] as const;
+export type PotColour = (typeof potColours)[number];
+
+const potSchema = z.object({
+  id,
+  name: z.string(),
+  colour: z.enum(potColours),
+  targetCents: cents.nullable(),
+  balanceCents: cents,
+  isMain: z.boolean(),
+  sortOrder: z.int(),
+  createdAt: instant,
+});
+export type Pot = z.output<typeof potSchema>;
+
+const overviewSchema = z.object({
+  accountId: id,
+  iban: z.string(),
+  state: z.enum(['open', 'blocked', 'closed']),
+  totalCents: cents,
+  /** `annualPercent` is a decimal with three places, such as "0.250". */
+  rate: z.object({ annualPercent: z.string(), capCents: cents }),
+  pots: z.array(potSchema),
+});
+export type Overview = z.output<typeof overviewSchema>;
+export type AccountState = Overview['state'];
+
+const potSettings = z.strictObject({
+  name: ruled(parsePotName),
+  colour: z.enum(potColours).optional(),
+  targetCents: amountCents.nullable().optional(),
+});
+
+export const potEndpoints = {
+  overview: {
+    summary: 'All that Home shows: the account, its pots and the interest rate.',
+    method: 'GET',
+    path: '/overview',
+    access: 'accountHolder',
+    input: nothing,
+    output: overviewSchema,
+    refusals: [],
+  },
+  createPot: {
+    summary: 'Create a pot.',
+    method: 'POST',
+    path: '/pots',
+    access: 'accountHolder',
+    input: potSettings,
+    output: potSchema,
+    refusals: ['pot_name_taken', 'too_many_pots'],
+  },
+  updatePot: {
+    summary: "Change a pot's name, colour or target. A target of null clears it.",
+    method: 'PATCH',
+    path: '/pots/:potId',
+    access: 'accountHolder',
+    input: potSettings.partial().extend({ potId: id }),
+    output: potSchema,
+    refusals: ['not_found', 'pot_name_taken', 'main_pot_fixed'],
+  },
+  deletePot: {
+    summary: 'Delete an empty pot. Its history stays, and its name is free again.',
+    method: 'DELETE',
+    path: '/pots/:potId',
+    access: 'accountHolder',
+    input: z.strictObject({ potId: id }),
+    output: nothing,
+    refusals: ['not_found', 'main_pot_fixed', 'pot_not_empty', 'pot_has_pending_payment'],
+  },
+  move: {
+    summary: 'Move money between two pots. The receipt holds the transaction of the first.',
+    method: 'POST',
+    path: '/moves',
+    access: 'accountHolder',
+    input: z.strictObject({ fromPotId: id, toPotId: id, amountCents, idempotencyKey: id }),
+    output: receiptSchema,
+    refusals: [
+      'not_found',
+      'same_pot',
+      'insufficient_funds',
+      'account_closed',
+      'idempotency_key_reused',
+      'idempotency_key_voided',
+    ],
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,91 @@
+import { z } from 'zod';
+
+/** Every way in which the server says no: a stable code, its HTTP status and an English title. */
+export const refusals = {
+  invalid_request: [400, 'The request is not valid'],
+  request_too_large: [413, 'A JSON body is at most 64 KB'],
+  not_found: [404, 'Not found'],
+
+  unauthenticated: [401, 'The access token is missing, expired or revoked'],
+  invalid_credentials: [401, 'The e-mail address or the password is wrong'],
+  refresh_refused: [401, 'This phone is no longer signed in'],
+  wrong_code: [422, 'The code is wrong'],
+  code_expired: [422, 'The code has expired, was used, or was tried five times'],
+  too_many_codes: [429, 'At most ten codes are sent an hour'],
+  passcode_already_set: [409, 'This phone already has a passcode'],
+  bad_signature: [403, 'The signature is missing or wrong'],
+  not_approved: [403, 'The identity check has not been approved'],
+
+  photo_unreadable: [422, 'A photo must be a JPEG or a PNG'],
+  photo_too_large: [413, 'A photo is at most 10 MB and 50 megapixels'],
+  photos_missing: [422, 'Upload a document and a selfie first'],
+  too_young: [422, 'A customer is 18 or older'],
+  terms_outdated: [422, 'These are not the current terms'],
+  already_submitted: [409, 'The identity check cannot be submitted again'],
+
+  pot_name_taken: [409, 'Another pot has this name'],
+  too_many_pots: [422, 'An account has at most 100 pots'],
+  main_pot_fixed: [422, 'Main cannot be renamed or deleted'],
+  pot_not_empty: [422, 'Only an empty pot can be deleted'],
+  pot_has_pending_payment: [422, 'A payment from this pot is still pending'],
+  same_pot: [422, 'Money moves between two different pots'],
+
+  insufficient_funds: [422, 'Not enough money in this pot'],
+  transfer_limit_exceeded: [422, 'One transfer is at most €25,000'],
+  daily_limit_exceeded: [422, 'Payments are at most €50,000 a day'],
+  topup_limit_exceeded: [422, 'One top-up is at most €50,000'],
+  own_iban: [422, 'This is your own IBAN: use Move money'],
+  account_blocked: [403, 'The account is blocked'],
+  account_closed: [403, 'The account is closed'],
+  idempotency_key_reused: [422, 'This key was used for another request'],
+  idempotency_key_voided: [409, 'This key was resolved before its request arrived'],
+
+  topup_unavailable: [503, 'Top-up unavailable'],
+  transfers_unavailable: [503, 'Transfers to other banks are unavailable'],
+} as const satisfies Record<string, readonly [status: number, title: string]>;
+
+export type RefusalCode = keyof typeof refusals;
+
+export const refusalCodeSchema = z.enum(Object.keys(refusals) as RefusalCode[]);
+
+const fieldErrorSchema = z.object({ field: z.string(), detail: z.string() });
+export type FieldError = z.output<typeof fieldErrorSchema>;
+
+/** A refusal on the wire: RFC 9457 problem details. */
+export const problemSchema = z.object({
+  type: z.string(),
+  title: z.string(),
+  status: z.int(),
+  code: refusalCodeSchema,
+  errors: z.array(fieldErrorSchema).optional(),
+});
+export type Problem = z.output<typeof problemSchema>;
+
+/** A definite no. The server throws it to answer, and the client throws it on that answer. */
+export class Refusal extends Error {
+  override readonly name = 'Refusal';
+  readonly code: RefusalCode;
+  readonly errors: FieldError[] | undefined;
+
+  constructor(code: RefusalCode, errors?: FieldError[]) {
+    super(refusals[code][1]);
+    this.code = code;
+    this.errors = errors;
+  }
+
+  toProblem(): Problem {
+    const { code, errors } = this;
+    const [status, title] = refusals[code];
+
+    return { type: `urn:pots:${code}`, title, status, code, errors };
+  }
+}
+
+/** The server could not be reached or gave no verdict: the request may or may not have worked. */
+export class NoAnswer extends Error {
+  override readonly name = 'NoAnswer';
+
+  constructor(cause: unknown) {
+    super('The server gave no answer', { cause });
+  }
+}

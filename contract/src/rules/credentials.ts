@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { limits } from '../limits.ts';
+import { accept, reject, type Parsed } from './parsed.ts';
+import { lengthOf, tidy } from './text.ts';
+
+const emailAddress = z.email();
+
+export function parseEmail(text: string): Parsed<string> {
+  const email = tidy(text).toLowerCase();
+  if (email === '') return reject('required');
+
+  const isValid = email.length <= limits.emailLength && emailAddress.safeParse(email).success;
+
+  return isValid ? accept(email) : reject('email_invalid');
+}
+
+/** Spaces count. Normalising makes "é" the same password on every keyboard. */
+export function parsePassword(text: string): Parsed<string> {
+  const password = text.normalize('NFC');
+
+  if (password === '') return reject('required');
+  if (lengthOf(password) < limits.passwordMinLength) return reject('password_too_short');
+  if (lengthOf(password) > limits.passwordMaxLength) return reject('password_too_long');
+
+  return accept(password);
+}
+
+/** The code that we send by e-mail. */
+export function parseCode(text: string): Parsed<string> {
+  const code = tidy(text).replace(/[ -]/gu, '');
+  if (code === '') return reject('required');
+
+  const isValid = code.length === limits.codeDigits && /^\d+$/u.test(code);
+
+  return isValid ? accept(code) : reject('code_invalid');
+}

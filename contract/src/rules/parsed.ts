@@ -1,0 +1,48 @@
+import { limits } from '../limits.ts';
+
+/** Why a rule refuses its input, with the API's explanation. The app has its own wording. */
+export const reasons = {
+  required: 'must not be empty',
+  forbidden_character: 'holds a control character',
+
+  amount_not_a_number: 'is not an amount',
+  amount_negative: 'must not be negative',
+  amount_too_small: 'must be at least €0.01',
+  amount_too_large: `must be at most ${limits.amountCents} cents`,
+  amount_too_many_decimals: 'has more than two decimals',
+  amount_ambiguous: 'could be thousands or decimals',
+
+  iban_malformed: 'does not have the form of an IBAN',
+  iban_wrong_length: 'has the wrong length for its country',
+  iban_wrong_checksum: 'has a wrong checksum',
+  iban_outside_sepa: 'is outside the SEPA area',
+
+  phone_invalid: 'is not a phone number',
+  phone_outside_eu: 'is not a Dutch or EU number',
+
+  pot_name_too_long: `must be at most ${limits.potNameLength} characters`,
+  name_too_long: `must be at most ${limits.nameLength} characters`,
+  description_too_long: `must be at most ${limits.descriptionLength} characters`,
+
+  email_invalid: 'is not an e-mail address',
+  password_too_short: `must be at least ${limits.passwordMinLength} characters`,
+  password_too_long: `must be at most ${limits.passwordMaxLength} characters`,
+  code_invalid: `must be ${limits.codeDigits} digits`,
+
+  date_invalid: 'is not a date',
+  date_short_year: 'needs a year of four digits',
+  postcode_invalid: 'is not a postcode',
+  country_unknown: 'is not a country code',
+} as const;
+
+export type Reason = keyof typeof reasons;
+
+export type Parsed<Value> = { ok: true; value: Value } | { ok: false; reason: Reason };
+
+export function accept<Value>(value: Value): Parsed<Value> {
+  return { ok: true, value };
+}
+
+export function reject(reason: Reason): Parsed<never> {
+  return { ok: false, reason };
+}

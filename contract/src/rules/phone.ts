@@ -1,0 +1,20 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { euCountries } from './countries.ts';
+import { accept, reject, type Parsed } from './parsed.ts';
+import { tidy } from './text.ts';
+
+/** Reads a Dutch or EU phone number into E.164. Without a country code it is Dutch. */
+export function parsePhone(text: string): Parsed<string> {
+  const typed = tidy(text);
+  if (typed === '') return reject('required');
+
+  const phone = parsePhoneNumberFromString(typed, 'NL');
+  if (!phone?.isValid()) return reject('phone_invalid');
+  if (!phone.country || !euCountries.has(phone.country)) return reject('phone_outside_eu');
+
+  return accept(phone.number);
+}
+
+export function formatPhone(e164: string): string {
+  return parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
+}

@@ -1,0 +1,54 @@
+import { limits } from '../limits.ts';
+import { accept, reject, type Parsed, type Reason } from './parsed.ts';
+
+// The joiners U+200C and U+200D stay: emoji and several scripts need them.
+const INVISIBLE_MARKS = /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/gu;
+const UNSTORABLE = /[\p{Cc}\p{Cs}]/gu;
+const VISIBLE = /[^\p{Default_Ignorable_Code_Point}\s]/u;
+
+/** Drops what copying and pasting drags along: invisible marks, line breaks and odd spaces. */
+export function tidy(text: string): string {
+  return text.replace(INVISIBLE_MARKS, '').replace(/\s+/gu, ' ').trim().normalize('NFC');
+}
+
+/** Counts code points, as PostgreSQL does. */
+export function lengthOf(text: string): number {
+  return Array.from(text).length;
+}
+
+/** For text that we may not refuse, such as another bank's description of a payment. */
+export function salvageText(text: string, maxLength: number): string {
+  const storable = tidy(text.replace(UNSTORABLE, ' '));
+
+  return Array.from(storable).slice(0, maxLength).join('').trimEnd();
+}
+
+function parseLine(text: string, maxLength: number, tooLong: Reason): Parsed<string> {
+  const line = tidy(text);
+
+  if (!VISIBLE.test(line)) return reject('required');
+  if (line.search(UNSTORABLE) !== -1) return reject('forbidden_character');
+  if (lengthOf(line) > maxLength) return reject(tooLong);
+
+  return accept(line);
+}
+
+export function parsePotName(text: string): Parsed<string> {
+  return parseLine(text, limits.potNameLength, 'pot_name_too_long');
+}
+
+/** Equal for two pot names that differ only in case. The detour folds "ß" and "SS" together. */
+export function potNameKey(name: string): string {
+  return name.toUpperCase().toLowerCase().normalize('NFC');
+}
+
+/** The name of a person, a business, a street or a town. */
+export function parseName(text: string): Parsed<string> {
+  return parseLine(text, limits.nameLength, 'name_too_long');
+}
+
+export function parseDescription(text: string): Parsed<string> {
+  if (!VISIBLE.test(text)) return accept('');
+
+  return parseLine(text, limits.descriptionLength, 'description_too_long');
+}

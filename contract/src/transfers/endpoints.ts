@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { receiptSchema } from '../activity/transaction.ts';
+import type { EndpointTable } from '../endpoint.ts';
+import { amountCents, id, ruled } from '../fields.ts';
+import { parseIban } from '../rules/iban.ts';
+import { parseDescription, parseName } from '../rules/text.ts';
+
+export const transferEndpoints = {
+  transfer: {
+    summary: 'Pay from a pot by SEPA transfer. The money leaves the pot at once, as pending.',
+    method: 'POST',
+    path: '/transfers',
+    access: 'accountHolder',
+    signed: true,
+    input: z.strictObject({
+      potId: id,
+      payeeName: ruled(parseName),
+      iban: ruled(parseIban),
+      amountCents,
+      description: ruled(parseDescription).default(''),
+      idempotencyKey: id,
+    }),
+    output: receiptSchema,
+    refusals: [
+      'not_found',
+      'insufficient_funds',
+      'transfer_limit_exceeded',
+      'daily_limit_exceeded',
+      'own_iban',
+      'account_blocked',
+      'account_closed',
+      'idempotency_key_reused',
+      'idempotency_key_voided',
+      'transfers_unavailable',
+    ],
+  },
+} as const satisfies EndpointTable;

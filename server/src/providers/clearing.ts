@@ -1,0 +1,62 @@
+import { limits } from '@pots/contract';
+import { z } from 'zod';
+import type { CallOptions } from './call-options.ts';
+
+export interface OutgoingTransfer {
+  /** Our transaction's id, and the provider's idempotency key. */
+  txId: string;
+  amountCents: number;
+  payerName: string;
+  payerIban: string;
+  payeeName: string;
+  payeeIban: string;
+  description: string;
+}
+
+export interface TransferReturn {
+  /** The provider's id of the incoming transfer, and its idempotency key. */
+  id: string;
+  /** ISO 20022: no such account, or a closed one. */
+  reasonCode: 'AC01' | 'AC04';
+}
+
+/** Carries SEPA transfers between us and other banks. A call that rejects is made again later. */
+export interface Clearing {
+  /**
+   * Takes a transfer over, and reports its outcome by callback. We repeat the call while no outcome
+   * has reached us: a repeat pays nothing more, and should send the latest callback again.
+   */
+  sendTransfer(transfer: OutgoingTransfer, options: CallOptions): Promise<void>;
+
+  /** Sends an incoming transfer back, or says for good that it cannot. */
+  returnTransfer(request: TransferReturn, options: CallOptions): Promise<{ returned: boolean }>;
+}
+
+export const CLEARING_CALLBACK_PATH = '/callbacks/clearing';
+
+const transferOutcomeSchema = z.object({
+  txId: z.uuid().toLowerCase(),
+  state: z.enum(['booked', 'failed', 'returned']),
+  /** ISO 20022, such as AC01. */
+  reasonCode: z.string().nullish(),
+});
+export type TransferOutcome = z.output<typeof transferOutcomeSchema>;
+
+const incomingTransferSchema = z.object({
+  /** The provider's id. A repeat of the callback carries the same one. */
+  id: z.string().regex(/^[!-~]{1,100}$/u),
+  state: z.literal('incoming'),
+  amountCents: z.int().min(1).max(limits.amountCents),
+  payeeIban: z.string(),
+  payerName: z.string().nullish(),
+  payerIban: z.string().nullish(),
+  description: z.string().nullish(),
+});
+export type IncomingTransfer = z.output<typeof incomingTransferSchema>;
+
+/** The JSON that clearing posts, signed, until we answer 200. */
+export const clearingCallbackSchema = z.discriminatedUnion('state', [
+  transferOutcomeSchema,
+  incomingTransferSchema,
+]);
+export type ClearingCallback = z.output<typeof clearingCallbackSchema>;

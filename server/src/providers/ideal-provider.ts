@@ -1,0 +1,25 @@
+import type { CallOptions } from './call-options.ts';
+
+export interface IdealAmount {
+  currency: string;
+  /** A decimal with two places, such as "100.00". */
+  value: string;
+}
+
+export interface IdealPayment {
+  id: string;
+  status: 'open' | 'paid' | 'canceled' | 'expired' | 'failed';
+  amount: IdealAmount;
+}
+
+/** Collects top-ups from other Dutch banks. On any change it posts `id` to the webhook. */
+export interface IdealProvider {
+  createPayment(
+    amount: IdealAmount,
+    redirectUrl: string,
+    webhookUrl: string,
+    options: CallOptions,
+  ): Promise<IdealPayment & { checkoutUrl: string }>;
+
+  getPayment(id: string, options: CallOptions): Promise<IdealPayment>;
+}
