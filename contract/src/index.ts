@@ -1,5 +1,5 @@
 export { BANK_TIME_ZONE, dayOf, daySchema, type Day } from './day.ts';
-export { languages, type Language } from './fields.ts';
+export { languages, ruled, type Language } from './fields.ts';
 export { limits } from './limits.ts';
 
 export { centsToDecimal, parseAmount } from './rules/amount.ts';
@@ -32,6 +32,7 @@ export {
 export { NoAnswer, Refusal, type FieldError, type RefusalCode } from './refusals.ts';
 
 export { createClient, type Client } from './client/client.ts';
+export { encodeRequest } from './client/send.ts';
 export type { Session } from './client/session.ts';
 
 export {
@@ -67,4 +68,5 @@ export {
   type Pot,
   type PotColour,
 } from './pots/endpoints.ts';
+export { isPotNameTaken, nextPotColour } from './pots/rules.ts';
 export type { Topup, TopupStatus } from './topups/endpoints.ts';

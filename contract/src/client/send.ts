@@ -13,13 +13,13 @@ export async function send(
   input: Fields,
   headers: Record<string, string> = {},
 ): Promise<unknown> {
-  const { path, contentType, body } = encode(endpoint, input);
+  const request = encodeRequest(endpoint, input);
   const timeoutMs = endpoint.uploadField ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS;
 
-  const { ok, json } = await fetchJson(baseUrl + path, timeoutMs, {
+  const { ok, json } = await fetchJson(baseUrl + request.path, timeoutMs, {
     method: endpoint.method,
-    headers: contentType ? { ...headers, 'content-type': contentType } : headers,
-    body,
+    headers: { ...request.headers, ...headers },
+    body: request.body,
   });
   if (ok) return json;
 
@@ -29,11 +29,11 @@ export async function send(
 
 interface Encoded {
   path: string;
-  contentType?: string;
+  headers?: { 'content-type': string };
   body?: string | Uint8Array<ArrayBuffer>;
 }
 
-function encode(endpoint: Endpoint, input: Fields): Encoded {
+export function encodeRequest(endpoint: Endpoint, input: Fields): Encoded {
   const inUrl = (field: string): string => encodeURIComponent(String(input[field]));
 
   const path = endpoint.path.replace(/:(\w+)/gu, (_, field: string) => inUrl(field));
@@ -44,12 +44,12 @@ function encode(endpoint: Endpoint, input: Fields): Encoded {
 
   if (endpoint.uploadField) {
     const body = input[endpoint.uploadField] as Uint8Array<ArrayBuffer>;
-    return { path, contentType: 'application/octet-stream', body };
+    return { path, headers: { 'content-type': 'application/octet-stream' }, body };
   }
 
   if (hasBody(endpoint)) {
     const body = JSON.stringify(Object.fromEntries(others.map((field) => [field, input[field]])));
-    return { path, contentType: 'application/json', body };
+    return { path, headers: { 'content-type': 'application/json' }, body };
   }
 
   const query = others.map((field) => `${field}=${inUrl(field)}`).join('&');

@@ -1,6 +1,7 @@
 import { limits } from '@pots/contract';
 import { z } from 'zod';
 import type { CallOptions } from './call-options.ts';
+import { providerId } from './provider-id.ts';
 
 export interface OutgoingTransfer {
   /** Our transaction's id, and the provider's idempotency key. */
@@ -44,7 +45,7 @@ export type TransferOutcome = z.output<typeof transferOutcomeSchema>;
 
 const incomingTransferSchema = z.object({
   /** The provider's id. A repeat of the callback carries the same one. */
-  id: z.string().regex(/^[!-~]{1,100}$/u),
+  id: providerId,
   state: z.literal('incoming'),
   amountCents: z.int().min(1).max(limits.amountCents),
   payeeIban: z.string(),

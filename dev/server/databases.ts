@@ -1,0 +1,58 @@
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+import { Client, escapeIdentifier } from 'pg';
+
+/** `npm run dev` uses this database. Tests and benchmarks make their own beside it. */
+export const devDatabaseUrl =
+  process.env.DATABASE_URL ?? `postgres://${userInfo().username}@localhost:5432/pots_dev`;
+
+export function databaseBeside(name: string): string {
+  const url = new URL(devDatabaseUrl);
+  url.pathname = name;
+
+  return url.href;
+}
+
+export function nameOf(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+export function createDatabaseIfMissing(url: string): Promise<void> {
+  return asMaintainer(async (client) => {
+    const name = nameOf(url);
+
+    const existing = await client.query('select from pg_database where datname = $1', [name]);
+    if (existing.rowCount === 0) await client.query(`create database ${escapeIdentifier(name)}`);
+  });
+}
+
+/** An empty database that is dropped when disposed of. */
+export async function temporaryDatabase(
+  purpose: string,
+): Promise<AsyncDisposable & { url: string }> {
+  const name = `pots_${purpose}_${randomBytes(6).toString('hex')}`;
+  const url = databaseBeside(name);
+  await createDatabaseIfMissing(url);
+
+  return {
+    url,
+    [Symbol.asyncDispose]: () =>
+      asMaintainer(async (client) => {
+        await client.query(`drop database ${escapeIdentifier(name)}`);
+      }),
+  };
+}
+
+async function asMaintainer(work: (client: Client) => Promise<void>): Promise<void> {
+  const client = new Client({
+    connectionString: databaseBeside('postgres'),
+    connectionTimeoutMillis: 5000,
+  });
+  await client.connect();
+
+  try {
+    await work(client);
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,31 @@
+import { inviteOperator } from '@pots/server/operators/invitations.ts';
+import { html } from 'hono/html';
+import { card, live, type Panel } from './panel.ts';
+
+export const backOfficePanel: Panel = (http, { server: { bank } }) => {
+  http.post('/invitation', async (_request, reply) =>
+    reply.redirect(await inviteOperator(bank), 303),
+  );
+
+  const wayIn = live(http, '/back-office', async () => {
+    const operator = await bank.db.selectFrom('operators').select('id').limit(1).executeTakeFirst();
+
+    return html`<form class="row" method="post" action="/invitation" target="_blank">
+      ${
+        operator
+          ? html`<a class="button" href="${bank.settings.publicUrl}/admin" target="_blank"
+                >Open the back office</a
+              >
+              <button class="quiet">New invitation</button>`
+          : html`<button>Become an operator</button>`
+      }
+    </form>`;
+  });
+
+  return async () =>
+    card(
+      'Back office',
+      'Operators approve new accounts. You get in by a one-time invitation.',
+      await wayIn(),
+    );
+};

@@ -1,0 +1,98 @@
+import { formatIban, parseAmount, parseIban, ruled } from '@pots/contract';
+import { field, type Html } from '@pots/server/admin/html.ts';
+import { html } from 'hono/html';
+import { z } from 'zod';
+import type { ReceivedTransfer, SentTransfer } from '../stand-ins/other-bank.ts';
+import { action, card, euros, list, live, modePicker, type Panel } from './panel.ts';
+
+const paymentSchema = z.object({
+  IBAN: ruled(parseIban),
+  amount: ruled(parseAmount),
+  payerName: z.string(),
+  description: z.string(),
+});
+
+export const sendMoneyPanel: Panel = (http, { otherBank }) => {
+  const paymentForm = action(
+    http,
+    '/other-bank/payments',
+    paymentSchema,
+    async ({ IBAN, amount, ...text }) => {
+      await otherBank.pay({ payeeIban: IBAN, amountCents: amount, ...text });
+      return `Sent ${euros(amount)}.`;
+    },
+  );
+
+  const returns = live(http, '/other-bank/returns', async () => {
+    const returned = (await otherBank.sent()).filter(({ returnCode }) => returnCode);
+    return list(returned.map(returnedItem), '');
+  });
+
+  return async () =>
+    card(
+      'Send money to Pots',
+      'A transfer from another bank. Copy the IBAN in the app, under Add money.',
+      html`${paymentForm(
+        html`<div class="pair">
+            ${field({ label: 'IBAN', name: 'IBAN' })}
+            ${field({ label: 'Amount', name: 'amount', value: '2650.00' })}
+            ${field({ label: 'From', name: 'payerName', value: 'Voorbeeld B.V.' })}
+            ${field({ label: 'Description', name: 'description', value: 'Salary' })}
+          </div>
+          <button>Send money</button>`,
+      )}
+      ${await returns()}`,
+    );
+};
+
+function returnedItem({ amountCents, payeeIban, returnCode }: SentTransfer): Html {
+  return html`<p class="grow">${euros(amountCents)} to ${formatIban(payeeIban)}</p>
+    <span class="badge warning">came back: ${returnCode}</span>`;
+}
+
+const outcomeSchema = z.object({ txId: z.uuid(), state: z.enum(['booked', 'failed', 'returned']) });
+const REASON_CODES = { booked: null, failed: 'AC01', returned: 'AC04' };
+
+export const transfersPanel: Panel = (http, { otherBank }) => {
+  const picker = modePicker(http, '/other-bank/mode', otherBank, {
+    label: 'The other bank',
+    modes: { book: 'Books each transfer by itself', wait: 'Waits for me', down: 'Is down' },
+  });
+
+  const outcomeForm = action(http, '/other-bank/outcomes', outcomeSchema, (outcome) =>
+    otherBank.decide({ ...outcome, reasonCode: REASON_CODES[outcome.state] }),
+  );
+
+  const transfers = live(http, '/other-bank/transfers', async () => {
+    const items = (await otherBank.received()).map(
+      (transfer) => html`${summary(transfer)} ${outcomeForm(outcomeButtons(transfer))}`,
+    );
+    return list(items, 'No transfers yet.');
+  });
+
+  return async () =>
+    card(
+      'Transfers from Pots',
+      'What customers pay to other banks.',
+      html`${picker()} ${await transfers()}`,
+    );
+};
+
+function summary({ amountCents, payeeName, payerName, state }: ReceivedTransfer): Html {
+  return html`<p class="grow">
+    <strong>${euros(amountCents)} to ${payeeName}</strong>
+    <small>From ${payerName} · ${state}</small>
+  </p>`;
+}
+
+function outcomeButtons({ txId, state }: ReceivedTransfer): Html {
+  return html`<div class="row">
+    <input type="hidden" name="txId" value="${txId}" />
+    ${
+      state === 'waiting' &&
+      html`<button class="quiet" name="state" value="booked">Book</button>
+        <button class="danger" name="state" value="failed">Fail</button>`
+    }
+    ${state === 'booked' && html`<button class="quiet" name="state" value="returned">Return</button>`}
+  </div>`;
+}

@@ -1,0 +1,78 @@
+.sandbox {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-start;
+  gap: 28px;
+  max-width: 1500px;
+  padding-block: 20px;
+}
+.phone {
+  box-sizing: content-box;
+  width: min(390px, 100% - 20px);
+  height: clamp(560px, 100vh - 132px, 844px);
+  border: 10px solid light-dark(#14201c, #2a3531);
+  border-radius: 48px;
+  background: #093b30;
+}
+@media (min-width: 860px) {
+  .phone {
+    position: sticky;
+    top: 20px;
+  }
+}
+.panels {
+  flex: 1 1 340px;
+  columns: 380px;
+  column-gap: 12px;
+}
+.panels > * {
+  margin-bottom: 12px;
+  break-inside: avoid;
+}
+.pair {
+  display: grid;
+  grid-template-columns: 3fr 2fr;
+  gap: 12px;
+}
+.answer:empty {
+  display: none;
+}
+.list {
+  max-height: 260px;
+  padding: 0;
+  overflow-y: auto;
+}
+.list li {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 10px 0;
+  border-top: 1px solid var(--line);
+}
+small {
+  display: block;
+  color: var(--muted);
+  font-size: 13px;
+}
+strong {
+  font-weight: 600;
+}
+summary {
+  display: block;
+  cursor: pointer;
+}
+.letter {
+  margin-top: 8px;
+  white-space: pre-line;
+}
+code {
+  padding: 6px 12px;
+  border-radius: 12px;
+  font:
+    700 18px Inter,
+    sans-serif;
+  font-variant-numeric: tabular-nums;
+  letter-spacing: 0.06em;
+  white-space: nowrap;
+  user-select: all;
+}

@@ -1,0 +1,71 @@
+import formBody from '@fastify/formbody';
+import { assets } from '@pots/server/admin/assets.ts';
+import { htmlDocument, sendHtml, type Html } from '@pots/server/admin/html.ts';
+import { fastify, type FastifyInstance } from 'fastify';
+import { html } from 'hono/html';
+import { backOfficePanel } from './back-office-panel.ts';
+import { checkoutPanel } from './checkout-panel.ts';
+import { mailboxPanel } from './mailbox-panel.ts';
+import { sendMoneyPanel, transfersPanel } from './other-bank-panels.ts';
+import type { SandboxParts } from './panel.ts';
+
+const PANELS = [mailboxPanel, backOfficePanel, checkoutPanel, sendMoneyPanel, transfersPanel];
+
+const SANDBOX_FILES = [
+  { path: '/sandbox.css', type: 'text/css', source: import.meta.resolve('./sandbox.css') },
+  {
+    path: '/htmx.js',
+    type: 'text/javascript',
+    source: import.meta.resolve('htmx.org/dist/htmx.min.js'),
+  },
+];
+
+/** The page with the app in a phone frame and, beside it, the controls of the outside world. */
+export async function createSandbox(parts: SandboxParts): Promise<FastifyInstance> {
+  const http = fastify();
+  await http.register(formBody);
+  await http.register(assets, { extraFiles: SANDBOX_FILES });
+
+  const panels = PANELS.map((panel) => panel(http, parts));
+
+  http.get('/', async (_request, reply) => {
+    const cards = await Promise.all(panels.map(async (draw) => draw()));
+    return sendHtml(reply, sandboxPage(parts.appUrl, cards));
+  });
+
+  // A browser cannot follow a pots:// link. The dev app's browser sheet listens for this instead.
+  http.get('/back-to-app', (_request, reply) =>
+    sendHtml(
+      reply,
+      html`<!doctype html>
+        <script>
+          parent.postMessage('back-to-app', '*');
+        </script>`,
+    ),
+  );
+
+  await http.ready();
+  return http;
+}
+
+function sandboxPage(appUrl: string | undefined, cards: Html[]): Html {
+  return htmlDocument({
+    title: 'Pots sandbox',
+    assetsPath: '',
+    head: html`<link rel="stylesheet" href="/sandbox.css" />
+      <script src="/htmx.js" defer></script>`,
+    content: html`<header class="bar">
+        <h1 class="brand">Pots <span>Sandbox</span></h1>
+        <p>The app, and the world around it. No money here is real.</p>
+      </header>
+      <main class="sandbox">
+        <iframe
+          class="phone"
+          title="The Pots app"
+          src="${appUrl}"
+          allow="camera; clipboard-write"
+        ></iframe>
+        <div class="panels">${cards}</div>
+      </main>`,
+  });
+}

@@ -1,0 +1,61 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import type { Clock } from '@pots/server/clock.ts';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  /** The sign-in code in the text, if there is one. */
+  code: string | undefined;
+  receivedAt: Date;
+}
+
+export interface Mailbox extends AsyncDisposable {
+  smtpUrl: string;
+  /** Everyone's mail, newest first. */
+  all: Mail[];
+  of(address: string): Mail[];
+  /** The code in the newest mail to this address that has one. */
+  codeFor(address: string): string;
+}
+
+/** A real SMTP server on loopback that keeps what it receives in memory. */
+export async function openMailbox(clock: Clock): Promise<Mailbox> {
+  const all: Mail[] = [];
+
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData(stream, { envelope }, done) {
+      simpleParser(stream).then(({ subject = '', text = '' }) => {
+        const code = /code is (\d+)/u.exec(text)?.[1];
+
+        for (const { address } of envelope.rcptTo) {
+          all.unshift({ to: address, subject, text, code, receivedAt: clock.now() });
+        }
+        done();
+      }, done);
+    },
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+
+  const of = (address: string): Mail[] => all.filter(({ to }) => to === address);
+
+  return {
+    smtpUrl: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+    all,
+    of,
+
+    codeFor(address) {
+      const code = of(address).find((mail) => mail.code)?.code;
+      if (!code) throw new Error(`No code was mailed to ${address}`);
+
+      return code;
+    },
+
+    [Symbol.asyncDispose]: () => new Promise((resolve) => smtp.close(resolve)),
+  };
+}

@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import {
+  CLEARING_CALLBACK_PATH,
+  type Clearing,
+  type ClearingCallback,
+  type IncomingTransfer,
+  type OutgoingTransfer,
+  type TransferOutcome,
+  type TransferReturn,
+} from '@pots/server/providers/clearing.ts';
+import type { Selectable } from 'kysely';
+import type { Outside, OutsideTables } from './outside.ts';
+import { postCallback } from './post-callback.ts';
+
+const RECENT_ROWS = 100;
+
+export type ReceivedTransfer = Selectable<OutsideTables['transfersFromPots']>;
+export type SentTransfer = Selectable<OutsideTables['transfersToPots']>;
+
+/** Stands in for clearing, and for every other bank behind it. */
+export class OtherBank implements Clearing {
+  /** Whether it books a transfer by itself, waits to be told, or cannot be reached. */
+  mode: 'book' | 'wait' | 'down' = 'book';
+
+  readonly #outside: Outside;
+
+  constructor(outside: Outside) {
+    this.#outside = outside;
+  }
+
+  async sendTransfer(transfer: OutgoingTransfer): Promise<void> {
+    this.#failWhenDown();
+
+    const { txId, state, reasonCode } = await this.#outside.db
+      .insertInto('transfersFromPots')
+      .values({ ...transfer, state: this.mode === 'book' ? 'booked' : 'waiting' })
+      .onConflict((conflict) => conflict.column('txId').doUpdateSet({ txId: transfer.txId }))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+
+    if (state !== 'waiting') await this.tellPots({ txId, state, reasonCode });
+  }
+
+  async returnTransfer({ id, reasonCode }: TransferReturn): Promise<{ returned: boolean }> {
+    this.#failWhenDown();
+
+    const { numUpdatedRows } = await this.#outside.db
+      .updateTable('transfersToPots')
+      .set({ returnCode: reasonCode })
+      .where('id', '=', id)
+      .executeTakeFirst();
+
+    return { returned: numUpdatedRows > 0 };
+  }
+
+  /** Books, fails or returns a transfer that came from Pots. */
+  async decide(outcome: TransferOutcome): Promise<void> {
+    await this.#outside.db
+      .updateTable('transfersFromPots')
+      .set(outcome)
+      .where('txId', '=', outcome.txId)
+      .execute();
+
+    await this.tellPots(outcome);
+  }
+
+  /** Sends money to an IBAN at Pots. */
+  async pay(transfer: Omit<IncomingTransfer, 'id' | 'state'>): Promise<void> {
+    const id = randomUUID();
+    const { payeeIban, amountCents } = transfer;
+
+    await this.#outside.db
+      .insertInto('transfersToPots')
+      .values({ id, payeeIban, amountCents })
+      .execute();
+
+    await this.tellPots({ id, state: 'incoming', payerIban: 'NL91ABNA0417164300', ...transfer });
+  }
+
+  async tellPots(callback: ClearingCallback): Promise<void> {
+    const secret = this.#outside.settings.clearingSecret;
+
+    await postCallback(this.#outside, { path: CLEARING_CALLBACK_PATH, secret }, callback);
+  }
+
+  received(): Promise<ReceivedTransfer[]> {
+    return this.#outside.db
+      .selectFrom('transfersFromPots')
+      .selectAll()
+      .orderBy('position', 'desc')
+      .limit(RECENT_ROWS)
+      .execute();
+  }
+
+  sent(): Promise<SentTransfer[]> {
+    return this.#outside.db
+      .selectFrom('transfersToPots')
+      .selectAll()
+      .orderBy('position', 'desc')
+      .limit(RECENT_ROWS)
+      .execute();
+  }
+
+  #failWhenDown(): void {
+    if (this.mode === 'down') throw new Error('The other bank is down');
+  }
+}

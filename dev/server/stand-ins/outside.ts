@@ -1,0 +1,70 @@
+import type { Clock } from '@pots/server/clock.ts';
+import { openDatabase } from '@pots/server/db/database.ts';
+import type { OutgoingTransfer, TransferOutcome } from '@pots/server/providers/clearing.ts';
+import type { IdealPayment } from '@pots/server/providers/ideal-provider.ts';
+import type { Settings } from '@pots/server/settings.ts';
+import { sql, type Generated, type Kysely } from 'kysely';
+import type { Logger } from 'pino';
+
+/** What the stand-ins work with. They share no table with the bank, and reach it only by HTTP. */
+export interface Outside {
+  db: Kysely<OutsideTables>;
+  clock: Clock;
+  settings: Settings;
+  sandboxUrl: string;
+}
+
+export interface OutsideTables {
+  transfersFromPots: OutgoingTransfer & {
+    position: Generated<number>;
+    state: 'waiting' | TransferOutcome['state'];
+    reasonCode: string | null;
+  };
+  transfersToPots: {
+    id: string;
+    position: Generated<number>;
+    payeeIban: string;
+    amountCents: number;
+    returnCode: string | null;
+  };
+  idealPayments: IdealPayment & { redirectUrl: string; webhookUrl: string };
+}
+
+export async function openOutsideDatabase(
+  url: string,
+  log: Logger,
+): Promise<Kysely<OutsideTables>> {
+  const db = openDatabase<OutsideTables>(url, log);
+
+  await sql`
+    create table if not exists transfers_from_pots (
+      tx_id uuid primary key,
+      position serial,
+      amount_cents bigint not null,
+      payer_name text not null,
+      payer_iban text not null,
+      payee_name text not null,
+      payee_iban text not null,
+      description text not null,
+      state text not null,
+      reason_code text
+    );
+
+    create table if not exists transfers_to_pots (
+      id text primary key,
+      position serial,
+      payee_iban text not null,
+      amount_cents bigint not null,
+      return_code text
+    );
+
+    create table if not exists ideal_payments (
+      id text primary key,
+      status text not null,
+      amount jsonb not null,
+      redirect_url text not null,
+      webhook_url text not null
+    )`.execute(db);
+
+  return db;
+}

@@ -1,0 +1,156 @@
+import { randomUUID } from 'node:crypto';
+import {
+  createClient,
+  type AccountState,
+  type Client,
+  type Input,
+  type Language,
+} from '@pots/contract';
+import type { Database } from '@pots/server/db/database.ts';
+import { temporaryDatabase } from './databases.ts';
+import { randomSecrets } from './local-settings.ts';
+import { TestCustomer, type Credentials } from './testing/test-customer.ts';
+import { TestOperator } from './testing/test-operator.ts';
+import { TestPhone } from './testing/test-phone.ts';
+import { startWorld, type World, type WorldOptions } from './world.ts';
+
+export interface TestBankOptions extends Pick<WorldOptions, 'appUrl' | 'replace'> {
+  now?: string;
+}
+
+type Details = Partial<Input<'submitIdentity'>>;
+
+/**
+ * The real server with the stand-ins, on a database of its own, reached over real HTTP. Its clock
+ * stands still and no worker runs, so nothing happens until a test says so.
+ */
+export interface TestBank extends World {
+  db: Database;
+  /** A client that is not signed in. */
+  api: Client;
+
+  registeredCustomer(options?: { language?: Language }): Promise<TestCustomer>;
+  /** Registered, approved in the back office, and with a passcode. */
+  approvedCustomer(details?: Details): Promise<TestCustomer>;
+  /** Signs in on another phone, which has no passcode yet. */
+  logIn(credentials: Credentials): Promise<TestPhone>;
+  signedInOperator(): Promise<TestOperator>;
+
+  /** An incoming transfer, booked on return. */
+  payIn(
+    customer: TestCustomer,
+    payment: { amountCents: number; name?: string; description?: string },
+  ): Promise<void>;
+
+  setAccountState(customer: TestCustomer, state: AccountState): Promise<void>;
+  /** The kinds under which something is listed for operators. */
+  exceptionsAbout(reference: string): Promise<string[]>;
+
+  now(): string;
+  /** Time passes while no job runs. */
+  setClock(instant: string): void;
+  /** Sets the clock, then finishes all work that is due. */
+  advanceTo(instant: string): Promise<void>;
+  advanceBy(durationMs: number): Promise<void>;
+  finishDueWork(): Promise<void>;
+}
+
+export async function startTestBank({
+  now: start = '2027-01-04T09:00:00+01:00',
+  ...options
+}: TestBankOptions = {}): Promise<TestBank> {
+  let now = new Date(start);
+  let approver: Promise<TestOperator> | undefined;
+
+  const database = await temporaryDatabase('test');
+  const world = await startWorld({
+    databaseUrl: database.url,
+    outsideDatabaseUrl: database.url,
+    clock: { now: () => now },
+    env: { ...randomSecrets(), LOG_LEVEL: process.env.LOG_LEVEL ?? 'error' },
+    ports: { server: 0, sandbox: 0 },
+    ...options,
+  });
+  const api = createClient(world.url);
+
+  async function confirmPhone(
+    email: string,
+    { challengeId }: { challengeId: string },
+  ): Promise<TestPhone> {
+    const tokens = await api.confirmCode({ challengeId, code: world.mailbox.codeFor(email) });
+
+    return new TestPhone(world.url, tokens);
+  }
+
+  const bank: TestBank = {
+    ...world,
+    db: world.server.bank.db,
+    api,
+
+    async registeredCustomer({ language } = {}) {
+      const email = `anna-${randomUUID().slice(-12)}@example.com`;
+      const password = randomUUID();
+      const phone = await confirmPhone(email, await api.register({ email, password, language }));
+
+      return new TestCustomer({ email, password }, phone);
+    },
+
+    async approvedCustomer(details) {
+      const customer = await bank.registeredCustomer();
+      await customer.submitIdentity(details);
+
+      approver ??= bank.signedInOperator();
+      await (await approver).approve(customer);
+      await customer.phone.setPasscode();
+
+      return customer;
+    },
+
+    logIn: async ({ email, password }) => confirmPhone(email, await api.logIn({ email, password })),
+
+    signedInOperator: () => new TestOperator(world).join(),
+
+    async payIn(customer, { amountCents, name = 'Voorbeeld B.V.', description }) {
+      const { iban } = await customer.overview();
+      await world.otherBank.pay({ payeeIban: iban, amountCents, payerName: name, description });
+    },
+
+    async setAccountState(customer, state) {
+      const { accountId } = await customer.overview();
+      await bank.db.updateTable('accounts').set({ state }).where('id', '=', accountId).execute();
+    },
+
+    async exceptionsAbout(reference) {
+      const listed = await bank.db
+        .selectFrom('exceptions')
+        .select('kind')
+        .where('reference', '=', reference)
+        .execute();
+      return listed.map(({ kind }) => kind);
+    },
+
+    now: () => now.toISOString(),
+
+    setClock(instant) {
+      now = new Date(instant);
+      // Their session may have ended by now.
+      approver = undefined;
+    },
+
+    async advanceTo(instant) {
+      bank.setClock(instant);
+      await bank.finishDueWork();
+    },
+
+    advanceBy: (durationMs) => bank.advanceTo(new Date(now.getTime() + durationMs).toISOString()),
+
+    finishDueWork: () => world.server.finishDueWork(),
+
+    async stop() {
+      await world.stop();
+      await database[Symbol.asyncDispose]();
+    },
+  };
+
+  return bank;
+}

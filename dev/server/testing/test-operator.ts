@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { inviteOperator } from '@pots/server/operators/invitations.ts';
+import makeFetchCookie from 'fetch-cookie';
+import type { World } from '../world.ts';
+
+export interface Visit {
+  status: number;
+  /** Where the browser ended up, after redirects. */
+  path: string;
+  html: string;
+}
+
+/** Someone at the back office, through a browser with cookies and no JavaScript. */
+export class TestOperator {
+  readonly name = 'Olivia Operator';
+  readonly email = `operator-${randomUUID()}@pots.example`;
+  readonly password = randomUUID();
+
+  readonly #fetch = makeFetchCookie(fetch);
+  readonly #world: World;
+
+  constructor(world: World) {
+    this.#world = world;
+  }
+
+  request(path: string, request?: RequestInit): Promise<Response> {
+    return this.#fetch(new URL(path, this.#world.url), request);
+  }
+
+  async open(path: string, request?: RequestInit): Promise<Visit> {
+    const response = await this.request(path, request);
+
+    return {
+      status: response.status,
+      path: new URL(response.url).pathname,
+      html: await response.text(),
+    };
+  }
+
+  /** Opens a page and posts its form. */
+  async submit(
+    path: string,
+    fields: Record<string, string>,
+    action: string = path,
+  ): Promise<Visit> {
+    const { html } = await this.open(path);
+    const _csrf = /name="_csrf" value="([^"]+)"/u.exec(html)?.[1] ?? '';
+
+    return this.open(action, { method: 'POST', body: new URLSearchParams({ _csrf, ...fields }) });
+  }
+
+  async join(invitation?: string): Promise<this> {
+    const { name, email, password } = this;
+    const link = invitation ?? (await inviteOperator(this.#world.server.bank));
+
+    await this.typeCode(await this.submit(link, { name, email, password }));
+    return this;
+  }
+
+  typeCode({ path }: Visit): Promise<Visit> {
+    return this.submit(path, { code: this.#world.mailbox.codeFor(this.email) });
+  }
+
+  /** The page of a customer's latest identity submission. */
+  async caseOf({ email }: { email: string }): Promise<string> {
+    const { id } = await this.#world.server.bank.db
+      .selectFrom('identitySubmissions')
+      .innerJoin('customers', 'customers.id', 'customerId')
+      .innerJoin('logins', 'logins.id', 'authUid')
+      .select('identitySubmissions.id')
+      .where('email', '=', email)
+      .orderBy('attempt', 'desc')
+      .executeTakeFirstOrThrow();
+
+    return `/admin/identity/${id}`;
+  }
+
+  async approve(customer: { email: string }): Promise<Visit> {
+    return this.submit(await this.caseOf(customer), { decision: 'approved' });
+  }
+
+  async reject(customer: { email: string }, rejectionReason: string): Promise<Visit> {
+    return this.submit(await this.caseOf(customer), { decision: 'rejected', rejectionReason });
+  }
+}

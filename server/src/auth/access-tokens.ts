@@ -1,0 +1,44 @@
+import { createSigner, createVerifier } from 'fast-jwt';
+import { SECOND_MS, type Clock } from '../clock.ts';
+
+const LIFETIME_SECONDS = 10 * 60;
+
+export interface TokenSubject {
+  authUid: string;
+  phoneId: string;
+}
+
+/** Says whose access token this is, or undefined for one that is forged or expired. */
+export type TokenVerifier = (token: string) => TokenSubject | undefined;
+export type AccessTokenSigner = (subject: TokenSubject) => string;
+
+interface Claims {
+  sub: string;
+  sid: string;
+  exp: number;
+}
+
+export function createAccessTokenSigner(secret: string, clock: Clock): AccessTokenSigner {
+  const sign = createSigner<Claims>({ key: secret, algorithm: 'HS256', noTimestamp: true });
+
+  return ({ authUid, phoneId }) =>
+    sign({ sub: authUid, sid: phoneId, exp: epochSeconds(clock) + LIFETIME_SECONDS });
+}
+
+export function createTokenVerifier(secret: string, clock: Clock): TokenVerifier {
+  // fast-jwt would judge expiry by the system's clock, not the bank's.
+  const verify = createVerifier({ key: secret, algorithms: ['HS256'], ignoreExpiration: true });
+
+  return (token) => {
+    try {
+      const { sub, sid, exp } = verify(token) as Claims;
+      return exp > epochSeconds(clock) ? { authUid: sub, phoneId: sid } : undefined;
+    } catch {
+      return undefined;
+    }
+  };
+}
+
+function epochSeconds(clock: Clock): number {
+  return Math.floor(clock.now().getTime() / SECOND_MS);
+}

@@ -1,0 +1,11 @@
+import type { Bank } from '../bank.ts';
+import { before, HOUR_MS } from '../clock.ts';
+
+export async function forgetExpiredSignIns({ db, clock }: Bank): Promise<void> {
+  const now = clock.now();
+
+  // For an hour, an expired challenge can be renewed and counts towards the limit on codes.
+  await db.deleteFrom('challenges').where('expiresAt', '<', before(now, HOUR_MS)).execute();
+  await db.deleteFrom('operatorSessions').where('expiresAt', '<', now).execute();
+  await db.deleteFrom('operatorInvitations').where('expiresAt', '<', now).execute();
+}

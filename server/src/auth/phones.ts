@@ -1,0 +1,96 @@
+import { Refusal, type Tokens } from '@pots/contract';
+import type { Selectable } from 'kysely';
+import { v7 as newId } from 'uuid';
+import type { Bank } from '../bank.ts';
+import type { Database } from '../db/database.ts';
+import type { Tables } from '../db/tables.ts';
+import type { Handler } from '../http/handler.ts';
+import { hashToken, randomToken } from './random-token.ts';
+
+type Phone = Selectable<Tables['phones']>;
+
+export function signInPhone(bank: Bank, authUid: string): Promise<Tokens> {
+  return bank.db.transaction().execute(async (transaction) => {
+    const phone = { id: newId(), authUid, createdAt: bank.clock.now() };
+    await transaction.insertInto('phones').values(phone).execute();
+
+    return issueTokens(bank, transaction, phone, null);
+  });
+}
+
+export const refresh: Handler<'refresh'> = (bank, { refreshToken }) =>
+  withPhoneOf(bank, refreshToken, async (transaction, phone) => {
+    const lastUsedTokenHash = hashToken(refreshToken);
+    await transaction
+      .updateTable('phones')
+      .set({ lastUsedTokenHash })
+      .where('id', '=', phone.id)
+      .execute();
+
+    return issueTokens(bank, transaction, phone, lastUsedTokenHash);
+  });
+
+export const logOut: Handler<'logOut'> = async (bank, { refreshToken }) => {
+  await revokePhoneOf(bank, refreshToken);
+  return {};
+};
+
+/**
+ * Runs `work` with the token's phone locked. The token last used stays good beside its successors,
+ * so a lost reply logs nobody out. An older one must have been copied, and revokes the phone.
+ */
+export async function withPhoneOf<Result extends object>(
+  bank: Bank,
+  refreshToken: string,
+  work: (transaction: Database, phone: Phone) => Promise<Result>,
+): Promise<Result> {
+  const result = await bank.db.transaction().execute(async (transaction) => {
+    const phone = await transaction
+      .selectFrom('refreshTokens')
+      .innerJoin('phones', 'phones.id', 'phoneId')
+      .selectAll('phones')
+      .select(['hash', 'parentHash'])
+      .where('hash', '=', hashToken(refreshToken))
+      .where('revokedAt', 'is', null)
+      .forNoKeyUpdate('phones')
+      .executeTakeFirst();
+
+    const isGood = phone && [phone.hash, phone.parentHash].includes(phone.lastUsedTokenHash);
+
+    return isGood ? work(transaction, phone) : undefined;
+  });
+  if (result) return result;
+
+  await revokePhoneOf(bank, refreshToken);
+  throw new Refusal('refresh_refused');
+}
+
+async function revokePhoneOf({ db, clock }: Bank, refreshToken: string): Promise<void> {
+  const phoneId = db
+    .selectFrom('refreshTokens')
+    .select('phoneId')
+    .where('hash', '=', hashToken(refreshToken));
+
+  await db
+    .updateTable('phones')
+    .set({ revokedAt: clock.now() })
+    .where('id', '=', phoneId)
+    .where('revokedAt', 'is', null)
+    .execute();
+}
+
+async function issueTokens(
+  { clock, signAccessToken }: Bank,
+  transaction: Database,
+  { id: phoneId, authUid }: Pick<Phone, 'id' | 'authUid'>,
+  parentHash: string | null,
+): Promise<Tokens> {
+  const refreshToken = randomToken();
+
+  await transaction
+    .insertInto('refreshTokens')
+    .values({ hash: hashToken(refreshToken), phoneId, parentHash, createdAt: clock.now() })
+    .execute();
+
+  return { accessToken: signAccessToken({ authUid, phoneId }), refreshToken };
+}

@@ -1,0 +1,54 @@
+import type { Logger } from 'pino';
+import { createAccessTokenSigner, type AccessTokenSigner } from './auth/access-tokens.ts';
+import type { Clock } from './clock.ts';
+import { openDatabase, type Database } from './db/database.ts';
+import { openJobs, type Jobs } from './jobs/jobs.ts';
+import { openLedger, type Ledger } from './ledger/ledger.ts';
+import { createLog } from './log.ts';
+import { createMailer, type Mailer } from './mail/mailer.ts';
+import type { Providers } from './providers/providers.ts';
+import type { Settings } from './settings.ts';
+
+export interface BankParts {
+  settings: Settings;
+  clock: Clock;
+  providers: Providers;
+  log?: Logger;
+}
+
+/** What the features work with. They are plain functions that take it first. */
+export interface Bank extends Required<BankParts>, AsyncDisposable {
+  db: Database;
+  ledger: Ledger;
+  jobs: Jobs;
+  mailer: Mailer;
+  signAccessToken: AccessTokenSigner;
+}
+
+export async function openBank(parts: BankParts): Promise<Bank> {
+  const { settings, clock, providers, log = createLog(settings.logLevel) } = parts;
+
+  const jobs = await openJobs(settings.databaseUrl, log);
+  const db = openDatabase(settings.databaseUrl, log);
+  const ledger = openLedger(settings.databaseUrl, { clock, jobs, log });
+  const mailer = createMailer(settings);
+
+  return {
+    settings,
+    clock,
+    providers,
+    log,
+    db,
+    ledger,
+    jobs,
+    mailer,
+    signAccessToken: createAccessTokenSigner(settings.tokenSecret, clock),
+
+    async [Symbol.asyncDispose]() {
+      await jobs.stop();
+      await ledger.close();
+      await db.destroy();
+      mailer.close();
+    },
+  };
+}

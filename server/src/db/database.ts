@@ -1,0 +1,36 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Pool, TypeOverrides, types, type PoolConfig } from 'pg';
+import type { Logger } from 'pino';
+import { SECOND_MS } from '../clock.ts';
+import type { Tables } from './tables.ts';
+
+export type Database = Kysely<Tables>;
+
+const parsers = new TypeOverrides();
+// Check constraints keep amounts within the integers that JavaScript holds exactly.
+parsers.setTypeParser(types.builtins.INT8, Number);
+// As a Date, a calendar day would shift with the server's time zone.
+parsers.setTypeParser(types.builtins.DATE, String);
+
+export function openPool(url: string, log: Logger, config?: PoolConfig): Pool {
+  const pool = new Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 10 * SECOND_MS,
+    types: parsers,
+    ...config,
+  });
+
+  // Unheard, these events end the process. The query that was running rejects by itself.
+  const warn = (error: Error): void => log.warn(`database connection lost: ${error.message}`);
+  pool.on('error', warn);
+  pool.on('connect', (client) => client.on('error', warn));
+
+  return pool;
+}
+
+export function openDatabase<Schema = Tables>(url: string, log: Logger): Kysely<Schema> {
+  return new Kysely<Schema>({
+    dialect: new PostgresDialect({ pool: openPool(url, log) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

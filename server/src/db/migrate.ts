@@ -1,0 +1,35 @@
+import { sql } from 'kysely';
+import { Migrator, type Migration } from 'kysely/migration';
+import type { Logger } from 'pino';
+import { installJobs } from '../jobs/jobs.ts';
+import { openDatabase } from './database.ts';
+import { signIn } from './migrations/0001-sign-in.ts';
+import { customers } from './migrations/0002-customers.ts';
+import { ledger } from './migrations/0003-ledger.ts';
+import { payments } from './migrations/0004-payments.ts';
+
+function script(statements: string): Migration {
+  return {
+    async up(db) {
+      await sql.raw(statements).execute(db);
+    },
+  };
+}
+
+/** Only ever add to this list: a released migration never changes. */
+const migrations = {
+  '0001-sign-in': script(signIn),
+  '0002-customers': script(customers),
+  '0003-ledger': script(ledger),
+  '0004-payments': script(payments),
+};
+
+export async function migrate(databaseUrl: string, log: Logger): Promise<void> {
+  await using db = openDatabase(databaseUrl, log);
+
+  const provider = { getMigrations: () => Promise.resolve(migrations) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+
+  await installJobs(databaseUrl);
+}

@@ -1,0 +1,29 @@
+import { v7 as newId } from 'uuid';
+import type { Bank } from '../bank.ts';
+
+interface Exception {
+  kind:
+    | 'contradicting_outcome'
+    | 'unknown_payment'
+    | 'contradicting_incoming_transfer'
+    | 'unreturnable_transfer'
+    | 'unplaced_topup';
+  /** The id of what it is about. A kind is listed once for each reference. */
+  reference: string;
+  accountId?: string;
+  detail: string;
+}
+
+/** Records something that the bank must not settle by itself. */
+export async function listForOperators(
+  { db, clock, log }: Bank,
+  exception: Exception,
+): Promise<void> {
+  await db
+    .insertInto('exceptions')
+    .values({ id: newId(), ...exception, createdAt: clock.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+  log.warn({ kind: exception.kind, reference: exception.reference }, 'listed for operators');
+}

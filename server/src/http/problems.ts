@@ -1,0 +1,52 @@
+import { limits, Refusal } from '@pots/contract';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+import { Overloaded } from '../ledger/group-commit.ts';
+
+/** The input as the schema reads it, or a refusal that names each faulty field. */
+export function checked<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+
+  const errors = result.error.issues.map(({ path, message }) => ({
+    field: path.join('.'),
+    detail: message,
+  }));
+  throw new Refusal('invalid_request', errors);
+}
+
+/** Answers an error with problem JSON. Only a refusal has a code: anything else is no verdict. */
+export function answerWithProblem(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  reply.type('application/problem+json');
+
+  const problem = asRefusal(error, request)?.toProblem();
+  if (problem) return reply.status(problem.status).send(problem);
+
+  if (error instanceof Overloaded) {
+    return reply.status(503).header('retry-after', 1).send({ status: 503, title: 'Too busy' });
+  }
+
+  request.log.error({ err: error }, 'request failed');
+  return reply.status(500).send({ status: 500, title: 'Something went wrong on our side' });
+}
+
+function asRefusal(error: FastifyError, request: FastifyRequest): Refusal | undefined {
+  const { statusCode = 500, message } = error;
+  if (error instanceof Refusal) return error;
+
+  if (statusCode === 413) {
+    const isPhoto = request.routeOptions.bodyLimit === limits.photoBytes;
+    return new Refusal(isPhoto ? 'photo_too_large' : 'request_too_large');
+  }
+
+  return statusCode < 500
+    ? new Refusal('invalid_request', [{ field: '', detail: message }])
+    : undefined;
+}

@@ -1,0 +1,53 @@
+import { sql, type Expression, type Selectable, type SqlBool } from 'kysely';
+import type { Bank } from '../bank.ts';
+import type { DueWork, Tables } from '../db/tables.ts';
+
+const CHUNK_ROWS = 100;
+
+type DueTable = {
+  [Name in keyof Tables]: Tables[Name] extends DueWork ? Name : never;
+}[keyof Tables];
+
+/**
+ * Yields the rows that are due, in chunks. Taking a row postpones it, by a minute at first and
+ * doubling up to about four hours. So no other server takes it meanwhile, and it comes back by
+ * itself unless its handler deletes it or clears `dueAt`.
+ */
+export async function* takeDueRows<Table extends DueTable>(
+  { db, clock, jobs }: Bank,
+  table: Table,
+  filter: Expression<SqlBool> = sql`true`,
+): AsyncGenerator<Selectable<Tables[Table]>[]> {
+  while (!jobs.stopping.aborted) {
+    const now = clock.now();
+
+    const { rows } = await sql<Selectable<Tables[Table]>>`
+      update ${sql.table(table)}
+      set attempts = attempts + 1,
+          due_at = ${now}::timestamptz + interval '1 minute' * 2 ^ least(attempts, 8)
+      where id = any(array(
+        select id from ${sql.table(table)}
+        where due_at <= ${now} and ${filter}
+        order by due_at
+        limit ${CHUNK_ROWS}
+        for update skip locked
+      ))
+      returning *`.execute(db);
+
+    if (rows.length === 0) return;
+    yield rows;
+  }
+}
+
+/** Handles rows side by side. One that fails is logged, and holds up none of the others. */
+export async function attemptEach<Row extends { id: string }>(
+  { log }: Bank,
+  rows: Row[],
+  handle: (row: Row) => Promise<unknown>,
+): Promise<void> {
+  const attempts = rows.map((row) =>
+    handle(row).catch((err: unknown) => log.warn({ err, id: row.id }, 'will be tried again')),
+  );
+
+  await Promise.all(attempts);
+}

@@ -1,0 +1,69 @@
+import { PgBoss, type Db } from 'pg-boss';
+import type { Logger } from 'pino';
+
+export const taskNames = [
+  'send-transfers',
+  'return-transfers',
+  'recheck-topups',
+  'send-mail',
+  'forget-expired-sign-ins',
+] as const;
+
+/**
+ * A task does all work of one kind that our own tables say is due. A job carries no data and only
+ * wakes a task, so a lost job delays work until the next sweep and loses nothing.
+ */
+export type TaskName = (typeof taskNames)[number];
+
+export interface Jobs {
+  /** Has the task run soon after `transaction` commits. */
+  wake(task: TaskName, transaction: Db): Promise<void>;
+  /** Runs tasks when they are woken, and sweeps each once a minute. */
+  work(run: (task: TaskName) => Promise<void>): Promise<void>;
+  /** Aborted once the server is stopping, so that a long task can end early. */
+  stopping: AbortSignal;
+  stop(): Promise<void>;
+}
+
+const EVERY_MINUTE = '* * * * *';
+
+export async function installJobs(databaseUrl: string): Promise<void> {
+  const boss = new PgBoss({ connectionString: databaseUrl, supervise: false, schedule: false });
+  await boss.start();
+
+  for (const task of taskNames) {
+    // The sweep is the retry.
+    await boss.createQueue(task, { retryLimit: 0, heartbeatSeconds: 30, deleteAfterSeconds: 3600 });
+  }
+
+  await boss.stop();
+}
+
+export async function openJobs(databaseUrl: string, log: Logger): Promise<Jobs> {
+  const boss = new PgBoss({ connectionString: databaseUrl, max: 2, migrate: false });
+  const stopping = new AbortController();
+
+  boss.on('error', (err) => log.error({ err }, 'job queue error'));
+  await boss.start();
+
+  return {
+    stopping: stopping.signal,
+
+    async wake(task, transaction) {
+      await boss.send(task, null, { db: transaction });
+    },
+
+    async work(run) {
+      for (const task of taskNames) {
+        // One run answers all the jobs that have piled up.
+        await boss.work(task, { batchSize: 1000, pollingIntervalSeconds: 0.5 }, () => run(task));
+        await boss.schedule(task, EVERY_MINUTE);
+      }
+    },
+
+    async stop() {
+      stopping.abort();
+      await boss.stop();
+    },
+  };
+}

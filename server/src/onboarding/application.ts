@@ -1,0 +1,86 @@
+import { dayOf, isAdult, photoKinds, Refusal, TERMS_VERSION, type Profile } from '@pots/contract';
+import { v7 as newId } from 'uuid';
+import type { Database } from '../db/database.ts';
+import type { Handler } from '../http/handler.ts';
+import { sealPhoto, toCleanJpeg } from './photos.ts';
+import { readProfile } from './profile.ts';
+
+export const uploadPhoto: Handler<'uploadPhoto'> = async (
+  { db, clock, settings },
+  { kind, photo },
+  { authUid },
+) => {
+  const id = newId();
+  const sealedJpeg = sealPhoto(settings, id, await toCleanJpeg(photo));
+  const upload = { id, sealedJpeg, uploadedAt: clock.now() };
+
+  return changeApplication(db, authUid, async (transaction) => {
+    await transaction
+      .insertInto('photos')
+      .values({ authUid, kind, ...upload })
+      .onConflict((conflict) =>
+        conflict.columns(['authUid', 'kind']).where('submissionId', 'is', null).doUpdateSet(upload),
+      )
+      .execute();
+  });
+};
+
+export const submitIdentity: Handler<'submitIdentity'> = (
+  { db, clock },
+  { termsVersion, ...details },
+  { authUid },
+) =>
+  changeApplication(db, authUid, async (transaction, { customer, uploadedPhotos }) => {
+    const now = clock.now();
+
+    if (!isAdult(details.birthDate, dayOf(now))) throw new Refusal('too_young');
+    if (termsVersion !== TERMS_VERSION) throw new Refusal('terms_outdated');
+    if (uploadedPhotos.length < photoKinds.length) throw new Refusal('photos_missing');
+
+    const customerId = customer?.id ?? newId();
+    const underReview = { ...details, kycState: 'pending_review' } as const;
+    await transaction
+      .insertInto('customers')
+      .values({ id: customerId, authUid, ...underReview, createdAt: now })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(underReview))
+      .execute();
+
+    const submissionId = newId();
+    const attempt = transaction
+      .selectFrom('identitySubmissions')
+      .select(({ eb, fn }) => eb(fn.countAll<number>(), '+', 1).as('attempt'))
+      .where('customerId', '=', customerId);
+    await transaction
+      .insertInto('identitySubmissions')
+      .values({ id: submissionId, customerId, attempt, details, termsVersion, submittedAt: now })
+      .execute();
+
+    await transaction
+      .updateTable('photos')
+      .set({ submissionId })
+      .where('authUid', '=', authUid)
+      .where('submissionId', 'is', null)
+      .execute();
+  });
+
+/** Runs one change at a time, and only for someone who may still submit. */
+function changeApplication(
+  db: Database,
+  authUid: string,
+  change: (transaction: Database, profile: Profile) => Promise<void>,
+): Promise<Profile> {
+  return db.transaction().execute(async (transaction) => {
+    await transaction
+      .selectFrom('logins')
+      .select('id')
+      .where('id', '=', authUid)
+      .forNoKeyUpdate()
+      .execute();
+
+    const profile = await readProfile(transaction, authUid);
+    if (profile.customer && !profile.customer.canResubmit) throw new Refusal('already_submitted');
+
+    await change(transaction, profile);
+    return readProfile(transaction, authUid);
+  });
+}

@@ -1,0 +1,49 @@
+import { limits, type Customer, type Profile } from '@pots/contract';
+import type { Database } from '../db/database.ts';
+import type { Handler } from '../http/handler.ts';
+
+export const profile: Handler<'profile'> = ({ db }, _input, { authUid }) =>
+  readProfile(db, authUid);
+
+export async function readProfile(db: Database, authUid: string): Promise<Profile> {
+  const { email } = await db
+    .selectFrom('logins')
+    .select('email')
+    .where('id', '=', authUid)
+    .executeTakeFirstOrThrow();
+
+  const photos = await db
+    .selectFrom('photos')
+    .select('kind')
+    .where('authUid', '=', authUid)
+    .where('submissionId', 'is', null)
+    .orderBy('kind')
+    .execute();
+
+  return {
+    authUid,
+    email,
+    customer: await readCustomer(db, authUid),
+    uploadedPhotos: photos.map(({ kind }) => kind),
+  };
+}
+
+async function readCustomer(db: Database, authUid: string): Promise<Customer | null> {
+  const row = await db
+    .selectFrom('customers')
+    .innerJoin('identitySubmissions', 'customerId', 'customers.id')
+    .selectAll('customers')
+    .select(['attempt', 'rejectionReason'])
+    .where('authUid', '=', authUid)
+    .orderBy('attempt', 'desc')
+    .executeTakeFirst();
+  if (!row) return null;
+
+  const { authUid: _authUid, attempt, createdAt, ...customer } = row;
+
+  return {
+    ...customer,
+    canResubmit: customer.kycState === 'rejected' && attempt < limits.identitySubmissions,
+    createdAt: createdAt.toISOString(),
+  };
+}

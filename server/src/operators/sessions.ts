@@ -1,0 +1,40 @@
+import { hashToken, randomToken } from '../auth/random-token.ts';
+import type { Bank } from '../bank.ts';
+import { after, HOUR_MS } from '../clock.ts';
+
+const WORKING_DAY_MS = 10 * HOUR_MS;
+
+export interface Operator {
+  id: string;
+  name: string;
+}
+
+/** Returns the token for the operator's cookie. */
+export async function startSession({ db, clock }: Bank, operatorId: string): Promise<string> {
+  const token = randomToken();
+  const expiresAt = after(clock.now(), WORKING_DAY_MS);
+
+  await db
+    .insertInto('operatorSessions')
+    .values({ tokenHash: hashToken(token), operatorId, expiresAt })
+    .execute();
+
+  return token;
+}
+
+export function operatorOfSession(
+  { db, clock }: Bank,
+  token: string,
+): Promise<Operator | undefined> {
+  return db
+    .selectFrom('operatorSessions')
+    .innerJoin('operators', 'operators.id', 'operatorId')
+    .select(['id', 'name'])
+    .where('tokenHash', '=', hashToken(token))
+    .where('expiresAt', '>', clock.now())
+    .executeTakeFirst();
+}
+
+export async function endSession({ db }: Bank, token: string): Promise<void> {
+  await db.deleteFrom('operatorSessions').where('tokenHash', '=', hashToken(token)).execute();
+}

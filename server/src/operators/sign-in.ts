@@ -1,0 +1,88 @@
+import { Refusal } from '@pots/contract';
+import { v7 as newId } from 'uuid';
+import { passChallenge, startChallenge } from '../auth/challenges.ts';
+import { hashPassword, isRightPassword } from '../auth/passwords.ts';
+import { hashToken } from '../auth/random-token.ts';
+import type { Bank } from '../bank.ts';
+import type { ChallengeIntent } from '../db/tables.ts';
+
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+type Joining = Extract<ChallengeIntent, { purpose: 'operator_join' }>;
+
+/** E-mails a code and returns the challenge's id. The invitation lasts until the code is typed. */
+export async function startJoining(
+  bank: Bank,
+  invitation: string,
+  { name, email, password }: Credentials & { name: string },
+): Promise<string> {
+  const intent: Joining = {
+    purpose: 'operator_join',
+    invitationHash: hashToken(invitation),
+    name,
+    passwordHash: await hashPassword(password),
+  };
+
+  return startChallenge(bank, { email, language: 'en', intent });
+}
+
+/** E-mails a code and returns the challenge's id. */
+export async function startOperatorLogIn(
+  bank: Bank,
+  { email, password }: Credentials,
+): Promise<string> {
+  const operator = await bank.db
+    .selectFrom('operators')
+    .select(['id', 'passwordHash'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+
+  const isRight = await isRightPassword(operator?.passwordHash, password);
+  if (!operator || !isRight) throw new Refusal('invalid_credentials');
+
+  const intent = { purpose: 'operator_log_in', operatorId: operator.id } as const;
+  return startChallenge(bank, { email, language: 'en', intent });
+}
+
+/** Returns the id of the operator that the code proves someone to be. */
+export async function confirmOperator(
+  bank: Bank,
+  challengeId: string,
+  code: string,
+): Promise<string> {
+  const { email, intent } = await passChallenge(bank, challengeId, code);
+
+  if (intent.purpose === 'operator_log_in') return intent.operatorId;
+  if (intent.purpose === 'operator_join') return addOperator(bank, email, intent);
+
+  throw new Refusal('code_expired');
+}
+
+function addOperator(
+  { db, clock }: Bank,
+  email: string,
+  { invitationHash, name, passwordHash }: Joining,
+): Promise<string> {
+  const tooLate = (): Refusal => new Refusal('code_expired');
+
+  return db.transaction().execute(async (transaction) => {
+    await transaction
+      .deleteFrom('operatorInvitations')
+      .where('tokenHash', '=', invitationHash)
+      .where('expiresAt', '>', clock.now())
+      .returning('tokenHash')
+      .executeTakeFirstOrThrow(tooLate);
+
+    const { id } = await transaction
+      .insertInto('operators')
+      .values({ id: newId(), name, email, passwordHash, createdAt: clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(tooLate);
+
+    return id;
+  });
+}

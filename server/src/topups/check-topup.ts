@@ -1,0 +1,93 @@
+import { centsToDecimal } from '@pots/contract';
+import type { Selectable, Updateable } from 'kysely';
+import type { Bank } from '../bank.ts';
+import { before, DAY_MS } from '../clock.ts';
+import type { Tables } from '../db/tables.ts';
+import { listForOperators } from '../exceptions/exceptions.ts';
+import { attemptEach, takeDueRows } from '../jobs/due-work.ts';
+import { oncePerEvent } from '../ledger/once.ts';
+import { withinTimeout } from '../providers/call-options.ts';
+import type { IdealAmount } from '../providers/ideal-provider.ts';
+
+// Providers have been known to report "expired" first and "paid" afterwards.
+const SECOND_THOUGHTS_MS = 7 * DAY_MS;
+
+export type TopupRow = Selectable<Tables['topups']>;
+type Progress = Updateable<Tables['topups']>;
+
+/** Runs without the app or a webhook, so neither is needed for the money to arrive. */
+export async function recheckDueTopups(bank: Bank): Promise<void> {
+  for await (const due of takeDueRows(bank, 'topups')) {
+    await attemptEach(bank, due, (topup) => checkTopup(bank, topup));
+  }
+}
+
+/** Where the provider does not answer, returns the top-up as it was. The sweep asks again. */
+export function tryCheckTopup(bank: Bank, topup: TopupRow): Promise<TopupRow> {
+  return checkTopup(bank, topup).catch((err: unknown) => {
+    bank.log.warn({ err, id: topup.id }, 'could not check a top-up');
+    return topup;
+  });
+}
+
+async function checkTopup(bank: Bank, topup: TopupRow): Promise<TopupRow> {
+  const progress = await askProvider(bank, topup);
+
+  // A slower check that still saw "open" must not undo a credit.
+  await bank.db
+    .updateTable('topups')
+    .set(progress)
+    .where('id', '=', topup.id)
+    .where('status', '<>', 'paid')
+    .execute();
+
+  return bank.db
+    .selectFrom('topups')
+    .selectAll()
+    .where('id', '=', topup.id)
+    .executeTakeFirstOrThrow();
+}
+
+async function askProvider(bank: Bank, topup: TopupRow): Promise<Progress> {
+  if (!bank.providers.ideal) throw new Error('No iDEAL provider is configured');
+
+  const { status, amount } = await bank.providers.ideal.getPayment(
+    topup.paymentId,
+    withinTimeout(),
+  );
+
+  if (status === 'paid') return credit(bank, topup, amount);
+
+  const isLongOver =
+    status !== 'open' && topup.createdAt < before(bank.clock.now(), SECOND_THOUGHTS_MS);
+  return isLongOver ? { status, dueAt: null } : { status };
+}
+
+async function credit(bank: Bank, topup: TopupRow, amount: IdealAmount): Promise<Progress> {
+  const asked = `EUR ${centsToDecimal(topup.amountCents)}`;
+  const paid = `${amount.currency} ${amount.value}`;
+  if (paid !== asked) return leaveToOperators(bank, topup, `We asked ${asked}; ${paid} was paid.`);
+
+  const outcome = await bank.ledger.submit(topup.accountId, {
+    kind: 'credit',
+    once: oncePerEvent('topup', topup.id),
+    from: 'ideal',
+    potId: topup.potId,
+    amountCents: topup.amountCents,
+    label: { type: 'ideal_topup', counterpartyName: null, counterpartyIban: null, description: '' },
+  });
+  if (!outcome.ok) return leaveToOperators(bank, topup, `${paid} was paid to a closed account.`);
+
+  const { id: transactionId, potId } = outcome.receipt.transaction;
+  return { status: 'paid', transactionId, potId, dueAt: null };
+}
+
+async function leaveToOperators(
+  bank: Bank,
+  { id, accountId }: TopupRow,
+  detail: string,
+): Promise<Progress> {
+  await listForOperators(bank, { kind: 'unplaced_topup', reference: id, accountId, detail });
+
+  return { status: 'under_review', dueAt: null };
+}

@@ -1,0 +1,145 @@
+import {
+  centsToDecimal,
+  limits,
+  Refusal,
+  type AccountState,
+  type CheckedInput,
+  type Pot,
+  type RefusalCode,
+  type Topup,
+} from '@pots/contract';
+import { v7 as newId } from 'uuid';
+import type { Bank } from '../bank.ts';
+import { after, MINUTE_MS } from '../clock.ts';
+import type { Handler } from '../http/handler.ts';
+import { withAccountLock } from '../ledger/account-lock.ts';
+import { claimKey } from '../ledger/claim-key.ts';
+import { oncePerRequest, refusalOfRepeat } from '../ledger/once.ts';
+import { livePots } from '../pots/live-pots.ts';
+import { withinTimeout } from '../providers/call-options.ts';
+import { tryCheckTopup, type TopupRow } from './check-topup.ts';
+import { TOPUP_WEBHOOK_PATH } from './webhook.ts';
+
+type TopupRequest = CheckedInput<'createTopup'>;
+
+export const createTopup: Handler<'createTopup'> = async (bank, request, { accountId }) => {
+  const potId = await acceptRequest(bank, accountId, request);
+
+  const earlier = await bank.db
+    .selectFrom('topups')
+    .selectAll()
+    .where((where) => where.and({ accountId, idempotencyKey: request.idempotencyKey }))
+    .executeTakeFirst();
+
+  return toTopup(bank, earlier ?? (await startTopup(bank, accountId, { ...request, potId })));
+};
+
+export const getTopup: Handler<'getTopup'> = async (bank, { topupId }, { accountId }) => {
+  const topup = await bank.db
+    .selectFrom('topups')
+    .selectAll()
+    .where((where) => where.and({ id: topupId, accountId }))
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+
+  return toTopup(bank, topup.status === 'open' ? await tryCheckTopup(bank, topup) : topup);
+};
+
+/** Judges the request once for its key, and returns the pot that the money is for. */
+async function acceptRequest(
+  { db }: Bank,
+  accountId: string,
+  request: TopupRequest,
+): Promise<string> {
+  const once = oncePerRequest('createTopup', request);
+
+  const { potId, verdict } = await withAccountLock(db, accountId, async (transaction, state) => {
+    const pots = await livePots(transaction, accountId);
+    const pot = pots.find(({ id, isMain }) => (request.potId ? id === request.potId : isMain));
+    const refusalCode = judge(request, state, pot);
+
+    return {
+      potId: request.potId ?? pot?.id,
+      verdict: await claimKey(transaction, accountId, { ...once, refusalCode }),
+    };
+  });
+
+  const refusalCode = refusalOfRepeat(verdict, once);
+  if (refusalCode || !potId) throw new Refusal(refusalCode ?? 'not_found');
+
+  return potId;
+}
+
+function judge(
+  { amountCents }: TopupRequest,
+  state: AccountState,
+  pot: Pot | undefined,
+): RefusalCode | null {
+  if (!pot) return 'not_found';
+  if (state === 'closed') return 'account_closed';
+  if (amountCents > limits.topupCents) return 'topup_limit_exceeded';
+
+  return null;
+}
+
+/** A payment that we fail to record does no harm: nobody ever learns its checkout address. */
+async function startTopup(
+  bank: Bank,
+  accountId: string,
+  request: Required<TopupRequest>,
+): Promise<TopupRow> {
+  const { id: paymentId, checkoutUrl } = await createPayment(bank, request.amountCents);
+  const createdAt = bank.clock.now();
+  const dueAt = after(createdAt, MINUTE_MS);
+
+  // Of copies that arrive together, each gets the row of the first.
+  return bank.db
+    .insertInto('topups')
+    .values({
+      id: newId(),
+      accountId,
+      ...request,
+      paymentId,
+      checkoutUrl,
+      status: 'open',
+      createdAt,
+      dueAt,
+    })
+    .onConflict((conflict) =>
+      conflict.columns(['accountId', 'idempotencyKey']).doUpdateSet({ accountId }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+async function createPayment(
+  { providers, settings, log }: Bank,
+  amountCents: number,
+): Promise<{ id: string; checkoutUrl: string }> {
+  if (!providers.ideal) throw new Refusal('topup_unavailable');
+
+  try {
+    return await providers.ideal.createPayment(
+      { currency: 'EUR', value: centsToDecimal(amountCents) },
+      settings.appReturnUrl,
+      settings.publicUrl + TOPUP_WEBHOOK_PATH,
+      withinTimeout(),
+    );
+  } catch (err) {
+    log.warn({ err }, 'the iDEAL provider created no payment');
+    throw new Refusal('topup_unavailable');
+  }
+}
+
+function toTopup({ settings }: Bank, topup: TopupRow): Topup {
+  const { id, potId, amountCents, status, checkoutUrl, transactionId } = topup;
+
+  return {
+    id,
+    potId,
+    amountCents,
+    status,
+    checkoutUrl,
+    transactionId,
+    returnUrl: settings.appReturnUrl,
+  };
+}

@@ -1,0 +1,28 @@
+import formBody from '@fastify/formbody';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import type { Bank } from '../bank.ts';
+import { checked } from '../http/problems.ts';
+import { providerId } from '../providers/provider-id.ts';
+import { tryCheckTopup } from './check-topup.ts';
+
+export const TOPUP_WEBHOOK_PATH = '/webhooks/ideal';
+
+const webhookSchema = z.object({ id: providerId });
+
+/** Anyone can post here, so it is only a hint to ask the provider, and it gives nothing away. */
+export async function topupWebhook(http: FastifyInstance, { bank }: { bank: Bank }): Promise<void> {
+  await http.register(formBody);
+
+  http.post(TOPUP_WEBHOOK_PATH, async ({ body }) => {
+    const topup = await bank.db
+      .selectFrom('topups')
+      .selectAll()
+      .where('paymentId', '=', checked(webhookSchema, body).id)
+      .where('status', 'not in', ['paid', 'under_review'])
+      .executeTakeFirst();
+
+    if (topup) await tryCheckTopup(bank, topup);
+    return {};
+  });
+}

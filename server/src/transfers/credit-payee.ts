@@ -1,0 +1,40 @@
+import type { Bank } from '../bank.ts';
+import type { Credit } from '../ledger/commands.ts';
+import type { TransferReturn } from '../providers/clearing.ts';
+
+export interface Arrival {
+  amountCents: number;
+  payeeIban: string;
+  payerName: string | null;
+  payerIban: string | null;
+  description: string;
+}
+
+/** Puts a transfer in its payee's Main, or returns the code with which it must go back. */
+export async function creditPayee(
+  { db, ledger }: Bank,
+  { amountCents, payeeIban, payerName, payerIban, description }: Arrival,
+  source: Pick<Credit, 'once' | 'from'>,
+): Promise<TransferReturn['reasonCode'] | undefined> {
+  const account = await db
+    .selectFrom('accounts')
+    .select('id')
+    .where('iban', '=', payeeIban)
+    .executeTakeFirst();
+  if (!account) return 'AC01';
+
+  const outcome = await ledger.submit(account.id, {
+    kind: 'credit',
+    ...source,
+    amountCents,
+    label: {
+      type: 'transfer_in',
+      counterpartyName: payerName,
+      counterpartyIban: payerIban,
+      description,
+    },
+  });
+
+  // Only a closed account refuses a credit.
+  return outcome.ok ? undefined : 'AC04';
+}

@@ -1,0 +1,24 @@
+import { Refusal } from '@pots/contract';
+import type { Handler } from '../http/handler.ts';
+import { oncePerRequest } from '../ledger/once.ts';
+import { isOurIban } from './our-ibans.ts';
+
+export const transfer: Handler<'transfer'> = async (bank, input, { accountId }) => {
+  if (!bank.providers.clearing && !isOurIban(bank, input.iban)) {
+    throw new Refusal('transfers_unavailable');
+  }
+
+  return bank.ledger.book(accountId, {
+    kind: 'hold',
+    once: oncePerRequest('transfer', input),
+    potId: input.potId,
+    amountCents: input.amountCents,
+    label: {
+      type: 'transfer_out',
+      counterpartyName: input.payeeName,
+      counterpartyIban: input.iban,
+      description: input.description,
+    },
+    task: 'send-transfers',
+  });
+};
