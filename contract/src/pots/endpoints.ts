@@ -32,6 +32,8 @@ const overviewSchema = z.object({
   accountId: id,
   iban: z.string(),
   state: z.enum(['open', 'blocked', 'closed']),
+  /** Goes up whenever the account's transactions change. */
+  revision: z.int(),
   totalCents: cents,
   /** `annualPercent` is a decimal with three places, such as "0.250". */
   rate: z.object({ annualPercent: z.string(), capCents: cents }),

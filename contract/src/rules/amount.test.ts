@@ -48,12 +48,12 @@ test.for([
   expect(parseAmount(text)).toEqual({ ok: false, reason });
 });
 
-test('any amount reads back from how English, Dutch, French and machines write it', () => {
+test('any amount reads back from how English, Dutch, French and machines write it', async () => {
   const formats = ['en-IE', 'nl-NL', 'fr-FR'].map(
     (locale) => new Intl.NumberFormat(locale, { style: 'currency', currency: 'EUR' }),
   );
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.integer({ min: 1, max: limits.amountCents }), (value) => {
       const texts = [centsToDecimal(value), ...formats.map((format) => format.format(value / 100))];
 

@@ -32,10 +32,10 @@ test('a Dutch IBAN need not pass the old eleven-test', () => {
   expect(parseIban('NL64ABNA0417164301').ok).toBe(true);
 });
 
-test('any one mistyped digit is caught', () => {
+test('any one mistyped digit is caught', async () => {
   const iban = 'NL91ABNA0417164300';
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.integer({ min: 8, max: 17 }), fc.integer({ min: 1, max: 9 }), (at, offBy) => {
       const mistyped = iban.slice(0, at) + ((Number(iban[at]) + offBy) % 10) + iban.slice(at + 1);
 

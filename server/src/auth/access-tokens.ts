@@ -1,7 +1,9 @@
 import { createSigner, createVerifier } from 'fast-jwt';
 import { SECOND_MS, type Clock } from '../clock.ts';
+import { hashToken } from './random-token.ts';
 
 const LIFETIME_SECONDS = 10 * 60;
+const REMEMBERED_TOKENS = 20_000;
 
 export interface TokenSubject {
   authUid: string;
@@ -26,8 +28,14 @@ export function createAccessTokenSigner(secret: string, clock: Clock): AccessTok
 }
 
 export function createTokenVerifier(secret: string, clock: Clock): TokenVerifier {
-  // fast-jwt would judge expiry by the system's clock, not the bank's.
-  const verify = createVerifier({ key: secret, algorithms: ['HS256'], ignoreExpiration: true });
+  const verify = createVerifier({
+    key: secret,
+    algorithms: ['HS256'],
+    cache: REMEMBERED_TOKENS,
+    cacheKeyBuilder: hashToken,
+    // It would judge expiry by the system's clock, not the bank's.
+    ignoreExpiration: true,
+  });
 
   return (token) => {
     try {

@@ -1,6 +1,6 @@
+import { randomUUIDv7 as newId } from 'node:crypto';
 import { Refusal, type Tokens } from '@pots/contract';
 import type { Selectable } from 'kysely';
-import { v7 as newId } from 'uuid';
 import type { Bank } from '../bank.ts';
 import type { Database } from '../db/database.ts';
 import type { Tables } from '../db/tables.ts';

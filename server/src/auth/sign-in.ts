@@ -1,5 +1,5 @@
+import { randomUUIDv7 as newId } from 'node:crypto';
 import { Refusal } from '@pots/contract';
-import { v7 as newId } from 'uuid';
 import type { Bank } from '../bank.ts';
 import type { Handler } from '../http/handler.ts';
 import { passChallenge, renewChallenge, startChallenge, type Challenge } from './challenges.ts';

@@ -73,6 +73,7 @@ export interface Tables {
     customerId: string;
     iban: string;
     state: Generated<AccountState>;
+    revision: Generated<number>;
     spentDay: Day | null;
     spentCents: Generated<number>;
     openedAt: Date;

@@ -1,5 +1,5 @@
+import { randomUUIDv7 as newId } from 'node:crypto';
 import { dayOf } from '@pots/contract';
-import { v7 as newId } from 'uuid';
 import type { Database } from '../db/database.ts';
 import { entry, type BankBook } from './entry.ts';
 

@@ -1,6 +1,6 @@
+import { randomUUIDv7 as newId } from 'node:crypto';
 import { dayOf } from '@pots/contract';
 import type { Pool, PoolClient } from 'pg';
-import { v7 as newId } from 'uuid';
 import type { Clock } from '../clock.ts';
 import type { Jobs } from '../jobs/jobs.ts';
 import { Draft, type Outcome } from './draft.ts';
@@ -57,7 +57,7 @@ async function transact(
     await jobs.wake(task, { executeSql: (text, values) => client.query(text, values) });
   }
 
-  // If a write fails, PostgreSQL turns the commit behind it into a rollback.
+  // If the write fails, PostgreSQL turns the commit behind it into a rollback.
   await Promise.all([writeDraft(client, draft), client.query('commit')]);
 
   return outcomes;

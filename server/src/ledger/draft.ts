@@ -12,7 +12,7 @@ export type Outcome = { ok: true; receipt: Receipt } | Refused;
 /** A batch in memory: it runs commands one after another, and collects what must be written. */
 export class Draft {
   readonly transactions = new Map<string, Owned<Transaction>>();
-  readonly newPendingPayments: Owned<Transaction>[] = [];
+  readonly newPendingPayments = new Map<string, Owned<Transaction>>();
   readonly endedPendingPayments: string[] = [];
   readonly entries: Owned<{
     id: string;
@@ -63,7 +63,7 @@ export class Draft {
     for (const transaction of transactions) this.#save(account, transaction);
     for (const entry of entries) this.#post(account, entry, command.kind, transactions[0].id);
 
-    if (spending) this.changedAccounts.add(Object.assign(account, spending));
+    this.changedAccounts.add(Object.assign(account, spending));
     if (command.kind === 'hold') this.tasks.add(command.task);
   }
 
@@ -72,8 +72,11 @@ export class Draft {
     const wasPending = account.transactions.get(row.id)?.state === 'pending';
     const isPending = row.state === 'pending';
 
-    if (isPending && !wasPending) this.newPendingPayments.push(row);
-    if (wasPending && !isPending) this.endedPendingPayments.push(row.id);
+    if (isPending && !wasPending) this.newPendingPayments.set(row.id, row);
+    if (wasPending && !isPending) {
+      this.newPendingPayments.delete(row.id);
+      this.endedPendingPayments.push(row.id);
+    }
 
     account.transactions.set(row.id, transaction);
     this.transactions.set(row.id, row);

@@ -1,5 +1,5 @@
+import { randomUUIDv7 as newId } from 'node:crypto';
 import { fromKysely } from 'pg-boss';
-import { v7 as newId } from 'uuid';
 import type { Bank } from '../bank.ts';
 import type { Database } from '../db/database.ts';
 import { attemptEach, takeDueRows } from '../jobs/due-work.ts';

@@ -1,5 +1,5 @@
+import { randomUUIDv7 as newId } from 'node:crypto';
 import { dayOf, isAdult, photoKinds, Refusal, TERMS_VERSION, type Profile } from '@pots/contract';
-import { v7 as newId } from 'uuid';
 import type { Database } from '../db/database.ts';
 import type { Handler } from '../http/handler.ts';
 import { sealPhoto, toCleanJpeg } from './photos.ts';

@@ -1,7 +1,6 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUIDv7 as newId } from 'node:crypto';
 import { potNameKey } from '@pots/contract';
 import { composeIBAN } from 'ibantools';
-import { v7 as newId } from 'uuid';
 import type { Bank } from '../bank.ts';
 import type { Database } from '../db/database.ts';
 

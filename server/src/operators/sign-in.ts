@@ -1,5 +1,5 @@
+import { randomUUIDv7 as newId } from 'node:crypto';
 import { Refusal } from '@pots/contract';
-import { v7 as newId } from 'uuid';
 import { passChallenge, startChallenge } from '../auth/challenges.ts';
 import { hashPassword, isRightPassword } from '../auth/passwords.ts';
 import { hashToken } from '../auth/random-token.ts';

@@ -1,3 +1,4 @@
+import { randomUUIDv7 as newId } from 'node:crypto';
 import {
   isPotNameTaken,
   limits,
@@ -6,7 +7,6 @@ import {
   Refusal,
   type Pot,
 } from '@pots/contract';
-import { v7 as newId } from 'uuid';
 import type { Handler } from '../http/handler.ts';
 import { withAccountLock } from '../ledger/account-lock.ts';
 import { livePots } from './live-pots.ts';

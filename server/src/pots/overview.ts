@@ -7,7 +7,7 @@ export const overview: Handler<'overview'> = async ({ db, clock }, _input, { acc
   const [account, pots, rate] = await Promise.all([
     db
       .selectFrom('accounts')
-      .select(['iban', 'state'])
+      .select(['iban', 'state', 'revision'])
       .where('id', '=', accountId)
       .executeTakeFirstOrThrow(),
     livePots(db, accountId),

@@ -1,3 +1,4 @@
+import { randomUUIDv7 as newId } from 'node:crypto';
 import {
   centsToDecimal,
   limits,
@@ -8,7 +9,6 @@ import {
   type RefusalCode,
   type Topup,
 } from '@pots/contract';
-import { v7 as newId } from 'uuid';
 import type { Bank } from '../bank.ts';
 import { after, MINUTE_MS } from '../clock.ts';
 import type { Handler } from '../http/handler.ts';

@@ -4,6 +4,7 @@ export const ledger = `
     customer_id uuid not null unique references customers,
     iban text not null unique,
     state text not null default 'open' check (state in ('open', 'blocked', 'closed')),
+    revision bigint not null default 0,
     spent_day date,
     spent_cents bigint not null default 0 check (spent_cents >= 0),
     opened_at timestamptz not null
