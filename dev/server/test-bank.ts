@@ -42,6 +42,12 @@ export interface TestBank extends World {
     payment: { amountCents: number; name?: string; description?: string },
   ): Promise<void>;
 
+  /** Adds these cents to pots with these names, which it creates. Returns the pots' ids. */
+  fillPots<Name extends string>(
+    customer: TestCustomer,
+    cents: Record<Name, number>,
+  ): Promise<Record<Name, string>>;
+
   setAccountState(customer: TestCustomer, state: AccountState): Promise<void>;
   /** The kinds under which something is listed for operators. */
   exceptionsAbout(reference: string): Promise<string[]>;
@@ -113,6 +119,22 @@ export async function startTestBank({
     async payIn(customer, { amountCents, name = 'Voorbeeld B.V.', description }) {
       const { iban } = await customer.overview();
       await world.otherBank.pay({ payeeIban: iban, amountCents, payerName: name, description });
+    },
+
+    async fillPots(customer, cents) {
+      const main = await customer.mainPot();
+      const ids: Record<string, string> = {};
+
+      for (const [name, amountCents] of Object.entries<number>(cents)) {
+        const pot = name === main.name ? main : await customer.createPot({ name });
+        ids[name] = pot.id;
+        if (amountCents === 0) continue;
+
+        await bank.payIn(customer, { amountCents });
+        if (pot !== main) await customer.move({ fromPotId: main.id, toPotId: pot.id, amountCents });
+      }
+
+      return ids;
     },
 
     async setAccountState(customer, state) {

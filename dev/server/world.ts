@@ -20,6 +20,8 @@ export interface WorldOptions {
   ports: { server: number; sandbox: number };
   /** Where a browser finds the app. */
   appUrl?: string;
+  /** Where a checkout ends, when that is not the app in a browser. */
+  appReturnUrl?: string;
   replace?: Partial<Pick<ServerParts, 'providers' | 'tokenVerifier' | 'log'>>;
 }
 
@@ -43,7 +45,7 @@ export async function startWorld(options: WorldOptions): Promise<World> {
   const settings = readSettings({
     DATABASE_URL: options.databaseUrl,
     PUBLIC_URL: serverPort.url,
-    APP_RETURN_URL: `${sandboxPort.url}/back-to-app`,
+    APP_RETURN_URL: options.appReturnUrl ?? `${sandboxPort.url}/back-to-app`,
     APP_WEB_ORIGIN: appUrl,
     SMTP_URL: mailbox.smtpUrl,
     ...localSettings,

@@ -1,6 +1,5 @@
 import { createSigner, createVerifier } from 'fast-jwt';
 import { SECOND_MS, type Clock } from '../clock.ts';
-import { hashToken } from './random-token.ts';
 
 const LIFETIME_SECONDS = 10 * 60;
 const REMEMBERED_TOKENS = 20_000;
@@ -32,7 +31,6 @@ export function createTokenVerifier(secret: string, clock: Clock): TokenVerifier
     key: secret,
     algorithms: ['HS256'],
     cache: REMEMBERED_TOKENS,
-    cacheKeyBuilder: hashToken,
     // It would judge expiry by the system's clock, not the bank's.
     ignoreExpiration: true,
   });

@@ -1,0 +1,37 @@
+import type { Client, Profile } from '@pots/contract';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useSession } from '../session/use-session.ts';
+
+const PROFILE = ['profile'];
+const REVIEW_POLL_MS = 2000;
+
+export function useProfile(): UseQueryResult<Profile> {
+  const { api } = useSession();
+
+  return useQuery({
+    queryKey: PROFILE,
+    queryFn: () => api.profile(),
+    staleTime: REVIEW_POLL_MS,
+    refetchInterval: ({ state }) =>
+      state.data?.customer?.kycState === 'pending_review' && REVIEW_POLL_MS,
+  });
+}
+
+/** For a request that answers with the new profile. */
+export function useProfileChange<Variables = void>(
+  change: (api: Client, variables: Variables) => Promise<Profile>,
+): UseMutationResult<Profile, Error, Variables> {
+  const { api, queryClient } = useSession();
+
+  return useMutation({
+    mutationFn: (variables: Variables) => change(api, variables),
+    onSuccess: (profile) => queryClient.setQueryData(PROFILE, profile),
+    // The request may have worked, with only its reply lost.
+    onError: () => void queryClient.invalidateQueries({ queryKey: PROFILE }),
+  });
+}

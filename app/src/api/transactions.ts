@@ -1,0 +1,49 @@
+import type { Input, Transaction } from '@pots/contract';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type QueryClient,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useSession } from '../session/use-session.ts';
+
+const TRANSACTIONS = 'transactions';
+const PENDING_POLL_MS = 1000;
+
+export type TransactionFilter = Pick<Input<'listTransactions'>, 'potId' | 'type'>;
+
+function joinPages({ pages }: { pages: { transactions: Transaction[] }[] }): Transaction[] {
+  return pages.flatMap((page) => page.transactions);
+}
+
+export function useTransactions(filter: TransactionFilter): UseInfiniteQueryResult<Transaction[]> {
+  const { api } = useSession();
+
+  return useInfiniteQuery({
+    queryKey: [TRANSACTIONS, filter],
+    queryFn: ({ pageParam }) => api.listTransactions({ ...filter, cursor: pageParam ?? undefined }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: joinPages,
+  });
+}
+
+export function useTransaction(transactionId: string): UseQueryResult<Transaction> {
+  const { api } = useSession();
+
+  return useQuery({
+    queryKey: [TRANSACTIONS, transactionId],
+    queryFn: () => api.getTransaction({ transactionId }),
+    refetchInterval: ({ state }) => state.data?.state === 'pending' && PENDING_POLL_MS,
+  });
+}
+
+/** So that its own screen opens without loading. */
+export function rememberTransaction(queryClient: QueryClient, transaction: Transaction): void {
+  queryClient.setQueryData([TRANSACTIONS, transaction.id], transaction);
+}
+
+export function refreshTransactions(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: [TRANSACTIONS] });
+}

@@ -1,0 +1,44 @@
+import type { PhotoKind } from '@pots/contract';
+import type { ComponentType } from 'react';
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export type BiometricKind = 'face' | 'fingerprint';
+
+/** One keychain item that only the owner's face or finger opens. */
+export interface Biometrics {
+  /** Null where the phone has no sensor that may guard a key. */
+  kind(): Promise<BiometricKind | null>;
+  save(secret: string, prompt: string): Promise<void>;
+  /** Rejects if the prompt is dismissed. Null once the enrolled faces or fingers have changed. */
+  read(prompt: string): Promise<string | null>;
+  remove(): Promise<void>;
+}
+
+export interface CameraProps {
+  kind: PhotoKind;
+  onPhoto: (uri: string) => void;
+}
+
+/** What only a phone can do. An entry point hands it in. */
+export interface Device {
+  /** Goes when the app is uninstalled. */
+  storage: KeyValueStore;
+  /** Encrypted, and on iOS it outlives the app. */
+  keychain: KeyValueStore;
+  biometrics: Biometrics;
+
+  Camera: ComponentType<CameraProps>;
+  readPhoto(uri: string): Promise<Uint8Array<ArrayBuffer>>;
+  deletePhoto(uri: string): void;
+
+  openSettings(): void;
+  /** Resolves when the page reaches `returnUrl`, or is closed. */
+  openCheckout(url: string, returnUrl: string): Promise<void>;
+  hideInAppSwitcher(): void;
+  buzz(feeling: 'success' | 'error'): void;
+}

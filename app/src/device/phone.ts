@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { File } from 'expo-file-system';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { openSettings } from 'expo-linking';
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
+import { PhotoCamera } from '../features/onboarding/photo-camera.tsx';
+import type { Device } from './device.ts';
+import { biometrics, keychain } from './keychain.ts';
+
+const FEEDBACK = {
+  success: NotificationFeedbackType.Success,
+  error: NotificationFeedbackType.Error,
+};
+
+/** The real modules of iOS and Android. */
+export const phone: Device = {
+  storage: AsyncStorage,
+  keychain,
+  biometrics,
+
+  Camera: PhotoCamera,
+  readPhoto: (uri) => new File(uri).bytes(),
+  deletePhoto(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+
+  openSettings: () => void openSettings(),
+
+  async openCheckout(url, returnUrl) {
+    // Ephemeral, so that iOS does not ask whether Pots may "sign in" with the provider.
+    await openAuthSessionAsync(url, returnUrl, { preferEphemeralSession: true });
+  },
+
+  hideInAppSwitcher() {
+    // Android blanks the switcher only together with screenshots.
+    void (Platform.OS === 'ios'
+      ? enableAppSwitcherProtectionAsync(1)
+      : preventScreenCaptureAsync());
+  },
+
+  buzz: (feeling) => void notificationAsync(FEEDBACK[feeling]),
+};

@@ -1,0 +1,88 @@
+import type { Translation } from '../../i18n/translation.ts';
+
+export const en = {
+  today: 'Today',
+  yesterday: 'Yesterday',
+  empty: {
+    title: 'No transactions yet',
+    account: 'Add some money to get started.',
+    pot: 'What goes in or out of this pot shows up here.',
+    filtered: 'Nothing matches these filters',
+    clear: 'Show everything',
+  },
+  filter: { pot: 'Pot', allPots: 'All pots', type: 'Type', allTypes: 'All types' },
+  type: {
+    transfer_out: 'Transfer',
+    transfer_in: 'Received',
+    internal: 'Moved',
+    ideal_payment: 'iDEAL',
+    ideal_topup: 'Top-up',
+    card: 'Card',
+    interest: 'Interest',
+  },
+  state: { pending: 'Pending', booked: 'Booked', failed: 'Failed', reversed: 'Returned' },
+  movedFrom: 'From {{pot}}',
+  movedTo: 'To {{pot}}',
+  failure: {
+    wrong_account: 'There is no account with this IBAN',
+    account_closed: 'That account has been closed',
+    account_blocked: 'That account cannot receive money',
+    unspecified: 'The other bank did not accept it',
+  },
+  moneyIsBack: '{{amount}} is back in {{pot}}.',
+  detail: {
+    state: 'Status',
+    pot: 'Pot',
+    iban: 'IBAN',
+    description: 'Description',
+    createdAt: 'Date',
+    bookedAt: 'Booked on',
+    reference: 'Reference {{id}}',
+  },
+} as const;
+
+export const nl: Translation<typeof en> = {
+  today: 'Vandaag',
+  yesterday: 'Gisteren',
+  empty: {
+    title: 'Nog geen transacties',
+    account: 'Stort wat geld om te beginnen.',
+    pot: 'Hier zie je wat er in en uit dit potje gaat.',
+    filtered: 'Niets past bij deze filters',
+    clear: 'Toon alles',
+  },
+  filter: { pot: 'Potje', allPots: 'Alle potjes', type: 'Soort', allTypes: 'Alle soorten' },
+  type: {
+    transfer_out: 'Overboeking',
+    transfer_in: 'Ontvangen',
+    internal: 'Verplaatst',
+    ideal_payment: 'iDEAL',
+    ideal_topup: 'Storting',
+    card: 'Pas',
+    interest: 'Rente',
+  },
+  state: {
+    pending: 'In behandeling',
+    booked: 'Geboekt',
+    failed: 'Mislukt',
+    reversed: 'Teruggeboekt',
+  },
+  movedFrom: 'Uit {{pot}}',
+  movedTo: 'Naar {{pot}}',
+  failure: {
+    wrong_account: 'Er is geen rekening met dit IBAN',
+    account_closed: 'Die rekening is opgeheven',
+    account_blocked: 'Die rekening kan geen geld ontvangen',
+    unspecified: 'De andere bank heeft dit niet geaccepteerd',
+  },
+  moneyIsBack: '{{amount}} staat weer in {{pot}}.',
+  detail: {
+    state: 'Status',
+    pot: 'Potje',
+    iban: 'IBAN',
+    description: 'Omschrijving',
+    createdAt: 'Datum',
+    bookedAt: 'Geboekt op',
+    reference: 'Referentie {{id}}',
+  },
+};

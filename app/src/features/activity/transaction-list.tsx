@@ -1,0 +1,139 @@
+import { dayOf, type Day, type Transaction } from '@pots/contract';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTransactions, type TransactionFilter } from '../../api/transactions.ts';
+import { useFormat } from '../../i18n/format.ts';
+import { NotLoaded, Skeleton } from '../../ui/loaded.tsx';
+import { useEdges } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { size, useColours } from '../../ui/theme.ts';
+import { useToday } from '../../ui/use-now.ts';
+import { TransactionRow } from './transaction-row.tsx';
+import type { Viewpoint } from './wording.ts';
+
+const DAY_MS = 24 * 60 * 60_000;
+
+interface Item {
+  transaction: Transaction;
+  day: Day;
+  opensDay: boolean;
+  closesDay: boolean;
+}
+
+interface Props {
+  filter: TransactionFilter;
+  header?: ReactElement;
+  whenEmpty: ReactNode;
+}
+
+/** Newest first, grouped by day. It loads more as its end comes into view. */
+export function TransactionList({ filter, header, whenEmpty }: Props): ReactNode {
+  const query = useTransactions(filter);
+  const viewpoint = filter.potId ? 'pot' : 'account';
+  const items = useMemo(() => toItems(query.data ?? [], viewpoint), [query.data, viewpoint]);
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ transaction }) => transaction.id}
+      getItemType={({ opensDay }) => Number(opensDay)}
+      renderItem={({ item }) => <ListItem {...item} viewpoint={viewpoint} />}
+      // Otherwise a new transaction arrives above the top, out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={() =>
+        query.hasNextPage && !query.isFetchingNextPage && void query.fetchNextPage()
+      }
+      onEndReachedThreshold={1}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        <View style={[styles.footer, { paddingBottom: useEdges().bottom }]}>
+          {query.data?.length === 0 && whenEmpty}
+          {query.isFetchingNextPage && <Skeleton rows={2} />}
+          {!query.data && <NotLoaded query={query} />}
+          {query.isFetchNextPageError && (
+            <NotLoaded query={{ ...query, refetch: query.fetchNextPage }} />
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+function toItems(transactions: Transaction[], viewpoint: Viewpoint): Item[] {
+  // A move has a transaction in each of its pots. For the whole account one is enough.
+  const shown = transactions.filter(
+    ({ type, amountCents }) => viewpoint === 'pot' || type !== 'internal' || amountCents < 0,
+  );
+  const dated = shown.map((transaction) => ({
+    transaction,
+    day: dayOf(new Date(transaction.createdAt)),
+  }));
+
+  return dated.map(({ transaction, day }, index) => ({
+    transaction,
+    day,
+    opensDay: dated[index - 1]?.day !== day,
+    closesDay: dated[index + 1]?.day !== day,
+  }));
+}
+
+function ListItem({
+  transaction,
+  day,
+  opensDay,
+  closesDay,
+  viewpoint,
+}: Item & { viewpoint: Viewpoint }): ReactNode {
+  const { surface, line } = useColours();
+
+  return (
+    <View style={styles.item}>
+      {opensDay && <DayHeading day={day} />}
+      <View
+        style={[
+          styles.card,
+          opensDay && styles.top,
+          closesDay && styles.bottom,
+          { backgroundColor: surface },
+        ]}
+      >
+        <View style={!opensDay && { borderTopWidth: 1, borderTopColor: line }}>
+          <TransactionRow transaction={transaction} viewpoint={viewpoint} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function DayHeading({ day }: { day: Day }): ReactNode {
+  const { t } = useTranslation('activity');
+  const format = useFormat();
+  const today = useToday();
+
+  const daysAgo = (Date.parse(today) - Date.parse(day)) / DAY_MS;
+  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
+  const name =
+    [t('today'), t('yesterday')][daysAgo] ??
+    (isThisYear ? format.weekdayAndDate(day) : format.date(day));
+
+  return (
+    <Text role="heading" variant="label" colour="muted" style={styles.day}>
+      {name.charAt(0).toUpperCase() + name.slice(1)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: size.margin },
+  day: { paddingTop: size.inset, paddingBottom: 8 },
+  card: { paddingHorizontal: size.inset },
+  top: { paddingTop: 2, borderTopLeftRadius: size.corner, borderTopRightRadius: size.corner },
+  bottom: {
+    paddingBottom: 2,
+    borderBottomLeftRadius: size.corner,
+    borderBottomRightRadius: size.corner,
+  },
+  footer: { padding: size.margin },
+});

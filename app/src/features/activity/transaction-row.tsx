@@ -1,0 +1,74 @@
+import type { Transaction } from '@pots/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { rememberTransaction } from '../../api/transactions.ts';
+import { useFormat } from '../../i18n/format.ts';
+import { useSession } from '../../session/use-session.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { Row } from '../../ui/row.tsx';
+import { Text } from '../../ui/text.tsx';
+import { faceOf, titleOf, type Viewpoint } from './wording.ts';
+
+interface Props {
+  transaction: Transaction;
+  viewpoint: Viewpoint;
+}
+
+export function TransactionRow({ transaction, viewpoint }: Props): ReactNode {
+  const { t } = useTranslation('activity');
+  const { queryClient } = useSession();
+  const navigation = useNavigation();
+  const { type, state, potName, description, failureReason } = transaction;
+
+  const title = titleOf(t, transaction, viewpoint);
+  const details = [
+    state !== 'booked' && t(`state.${state}`),
+    description || t(`type.${type}`),
+    viewpoint === 'account' && type !== 'internal' && potName,
+  ];
+
+  function open(): void {
+    rememberTransaction(queryClient, transaction);
+    navigation.navigate('Transaction', { transactionId: transaction.id });
+  }
+
+  return (
+    <Row
+      leading={<Badge {...faceOf(transaction)} />}
+      title={title}
+      subtitle={details.filter((detail) => detail && detail !== title).join(' · ')}
+      subtitleColour={failureReason ? 'danger' : 'muted'}
+      trailing={<RowAmount transaction={transaction} viewpoint={viewpoint} />}
+      onPress={open}
+    />
+  );
+}
+
+function RowAmount({
+  transaction: { amountCents, type, failureReason },
+  viewpoint,
+}: Props): ReactNode {
+  const { money, signedMoney } = useFormat();
+
+  const changesNothing = failureReason !== null || (type === 'internal' && viewpoint === 'account');
+  if (changesNothing) {
+    return (
+      <Text colour="muted" style={[styles.figure, failureReason && styles.undone]}>
+        {money(Math.abs(amountCents))}
+      </Text>
+    );
+  }
+
+  return (
+    <Text variant="strong" colour={amountCents > 0 ? 'accent' : 'text'} style={styles.figure}>
+      {signedMoney(amountCents)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { fontVariant: ['tabular-nums'] },
+  undone: { textDecorationLine: 'line-through' },
+});

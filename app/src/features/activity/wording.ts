@@ -1,0 +1,43 @@
+import type { Transaction, TransactionType } from '@pots/contract';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/format.ts';
+import type { BadgeFace } from '../../ui/badge.tsx';
+import type { IconName } from '../../ui/icon.tsx';
+
+/** Whether a transaction is seen from inside its pot, or from the whole account. */
+export type Viewpoint = 'pot' | 'account';
+
+const ICONS: { [Type in TransactionType]?: IconName } = { internal: 'move', interest: 'interest' };
+
+export function faceOf({ counterpartyName, type }: Transaction): BadgeFace {
+  return counterpartyName ? { initialsOf: counterpartyName } : { icon: ICONS[type] ?? 'moneyIn' };
+}
+
+export function titleOf(
+  t: TFunction<'activity'>,
+  transaction: Transaction,
+  viewpoint: Viewpoint,
+): string {
+  const { type, counterpartyName, potName, otherPotName, amountCents } = transaction;
+  if (type !== 'internal' || !otherPotName) return counterpartyName ?? t(`type.${type}`);
+
+  const isLeaving = amountCents < 0;
+  if (viewpoint === 'pot') return t(isLeaving ? 'movedTo' : 'movedFrom', { pot: otherPotName });
+
+  return isLeaving ? `${potName} → ${otherPotName}` : `${otherPotName} → ${potName}`;
+}
+
+/** Why a payment came to nothing, and where its money is. Undefined for any other transaction. */
+export function useSetback(transaction: Transaction): { title: string; text: string } | undefined {
+  const { t } = useTranslation('activity');
+  const { money } = useFormat();
+
+  const { failureReason, amountCents, otherPotName, potName } = transaction;
+  if (!failureReason) return undefined;
+
+  return {
+    title: t(`failure.${failureReason}`),
+    text: t('moneyIsBack', { amount: money(-amountCents), pot: otherPotName ?? potName }),
+  };
+}

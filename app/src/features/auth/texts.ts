@@ -1,0 +1,84 @@
+import type { Translation } from '../../i18n/translation.ts';
+
+export const en = {
+  welcome: {
+    title: 'Save and pay from one account',
+    text: 'Put money in pots, pay from any of them and earn interest on all of it. Free.',
+    rainyDay: 'Rainy day',
+    bike: 'New bike',
+    holiday: 'Holiday',
+  },
+  openAccount: 'Open account',
+  logIn: 'Log in',
+  Register: {
+    title: 'Open your account',
+    text: 'It takes a few minutes. Keep your passport or ID card at hand.',
+  },
+  LogIn: { title: 'Welcome back', text: 'We will e-mail you a code to check that it is you.' },
+  email: 'E-mail address',
+  password: 'Password',
+  passwordHint: 'At least 10 characters. A few words in a row work well.',
+  unreachable: "Can't sign in right now, try again",
+  code: {
+    title: 'Check your e-mail',
+    text: 'We sent six digits to {{email}}.',
+    label: 'Code',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way',
+    startAgain: 'This took too long. Go back and enter your password again',
+  },
+  ending: {
+    forgotPasscode: 'Log in to choose a new passcode',
+    tooManyTries: 'That was five wrong passcodes. Log in to choose a new one',
+    signedOutByBank: 'This phone was signed out. Log in again to continue',
+  },
+  logOut: {
+    action: 'Log out',
+    question: 'Log out on this phone?',
+    text: 'All that Pots keeps on this phone is removed. To get back in, you need your password and a code by e-mail.',
+    stay: 'Stay logged in',
+  },
+} as const;
+
+export const nl: Translation<typeof en> = {
+  welcome: {
+    title: 'Sparen en betalen met één rekening',
+    text: 'Zet je geld in potjes, betaal uit elk potje en krijg rente over alles. Gratis.',
+    rainyDay: 'Buffer',
+    bike: 'Nieuwe fiets',
+    holiday: 'Vakantie',
+  },
+  openAccount: 'Rekening openen',
+  logIn: 'Inloggen',
+  Register: {
+    title: 'Open je rekening',
+    text: 'Het duurt een paar minuten. Houd je paspoort of ID-kaart bij de hand.',
+  },
+  LogIn: {
+    title: 'Welkom terug',
+    text: 'We mailen je een code om te controleren dat jij het bent.',
+  },
+  email: 'E-mailadres',
+  password: 'Wachtwoord',
+  passwordHint: 'Minstens 10 tekens. Een paar woorden achter elkaar werkt goed.',
+  unreachable: 'Inloggen lukt nu niet, probeer het opnieuw',
+  code: {
+    title: 'Kijk in je e-mail',
+    text: 'We hebben zes cijfers gestuurd naar {{email}}.',
+    label: 'Code',
+    resend: 'Stuur een nieuwe code',
+    resent: 'Er is een nieuwe code onderweg',
+    startAgain: 'Dit duurde te lang. Ga terug en vul je wachtwoord opnieuw in',
+  },
+  ending: {
+    forgotPasscode: 'Log in om een nieuwe toegangscode te kiezen',
+    tooManyTries: 'Dat waren vijf verkeerde toegangscodes. Log in om een nieuwe te kiezen',
+    signedOutByBank: 'Deze telefoon is uitgelogd. Log opnieuw in om verder te gaan',
+  },
+  logOut: {
+    action: 'Uitloggen',
+    question: 'Uitloggen op deze telefoon?',
+    text: 'Alles wat Pots op deze telefoon bewaart, wordt gewist. Om weer binnen te komen heb je je wachtwoord en een code per e-mail nodig.',
+    stay: 'Ingelogd blijven',
+  },
+};

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { Button } from '../../ui/button.tsx';
+import { Hero, useEdges } from '../../ui/screen.tsx';
+import { Middle, Stack } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+import { size } from '../../ui/theme.ts';
+import { PotFace } from '../pots/pot-face.tsx';
+
+const HEIGHT_FOR_PICTURE = 660;
+
+const PICTURED_POTS = [
+  {
+    name: 'rainyDay',
+    colour: 'plum',
+    balanceCents: 4500_00,
+    targetCents: 6000_00,
+    left: 0,
+    top: 10,
+    tilt: '-8deg',
+  },
+  {
+    name: 'bike',
+    colour: 'coral',
+    balanceCents: 620_00,
+    targetCents: 1000_00,
+    left: 142,
+    top: 62,
+    tilt: '7deg',
+  },
+  {
+    name: 'holiday',
+    colour: 'ocean',
+    balanceCents: 240_00,
+    targetCents: 800_00,
+    left: 28,
+    top: 160,
+    tilt: '-3deg',
+  },
+] as const;
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
+  const { t } = useTranslation('auth');
+  const { height, fontScale } = useWindowDimensions();
+
+  return (
+    <Hero gradient="brand" style={styles.screen}>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: useEdges().bottom }]}>
+        <Middle>{height / fontScale >= HEIGHT_FOR_PICTURE && <Picture />}</Middle>
+
+        <Text role="heading" variant="display" colour="white" maxFontSizeMultiplier={1.3}>
+          {t('welcome.title')}
+        </Text>
+        <Text colour="white">{t('welcome.text')}</Text>
+
+        <Stack style={styles.actions}>
+          <Button
+            look="lime"
+            label={t('openAccount')}
+            onPress={() => navigation.navigate('Register')}
+          />
+          <Button look="glass" label={t('logIn')} onPress={() => navigation.navigate('LogIn')} />
+        </Stack>
+      </ScrollView>
+    </Hero>
+  );
+}
+
+function Picture(): ReactNode {
+  const { t } = useTranslation('auth');
+
+  return (
+    <View aria-hidden style={styles.picture}>
+      {PICTURED_POTS.map(({ name, left, top, tilt, ...pot }) => (
+        <View key={name} style={[styles.pot, { left, top, transform: [{ rotate: tilt }] }]}>
+          <PotFace pot={{ ...pot, name: t(`welcome.${name}`) }} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  content: { flexGrow: 1, gap: size.gap, paddingHorizontal: size.margin },
+  actions: { marginTop: 28 },
+  picture: { width: 318, height: 310 },
+  pot: {
+    position: 'absolute',
+    width: 176,
+    borderRadius: size.corner,
+    boxShadow: '0 12px 28px rgba(0, 0, 0, 0.35)',
+  },
+});

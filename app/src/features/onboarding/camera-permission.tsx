@@ -1,0 +1,42 @@
+import { useCameraPermissions } from 'expo-camera';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { useSession } from '../../session/use-session.ts';
+import { Button } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/message.tsx';
+import { Middle } from '../../ui/stack.tsx';
+
+/** Shows its children once the camera may be used. Until then it says why we ask, and what to do. */
+export function CameraPermission({ why, children }: PropsWithChildren<{ why: string }>): ReactNode {
+  const { t } = useTranslation('onboarding', { keyPrefix: 'camera' });
+  const { device } = useSession();
+  const [permission, ask, check] = useCameraPermissions();
+
+  // Someone who comes back from the settings may have allowed it there.
+  useEffect(() => {
+    const listener = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && void check(),
+    );
+    return () => listener.remove();
+  }, [check]);
+
+  if (!permission) return <Middle />;
+  if (permission.granted) return children;
+
+  return permission.status === 'denied' ? (
+    <EmptyState
+      icon="camera"
+      tone="warning"
+      title={t('deniedTitle')}
+      text={`${why} ${t('deniedText')}`}
+    >
+      <Button label={t('openSettings')} onPress={() => device.openSettings()} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon="camera" title={t('askTitle')} text={why}>
+      <Button label={t('allow')} onPress={ask} />
+    </EmptyState>
+  );
+}

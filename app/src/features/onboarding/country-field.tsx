@@ -1,0 +1,35 @@
+import { countries, type Language } from '@pots/contract';
+import english from 'i18n-iso-countries/langs/en.json';
+import dutch from 'i18n-iso-countries/langs/nl.json';
+import { useMemo, type ReactNode } from 'react';
+import { useFormat } from '../../i18n/format.ts';
+import { SelectField } from '../../ui/select-field.tsx';
+
+// Hermes has no Intl.DisplayNames.
+const NAMES: Record<Language, Record<string, string | string[]>> = {
+  en: english.countries,
+  nl: dutch.countries,
+};
+
+export function countryName(code: string, language: Language): string {
+  return [NAMES[language][code]].flat()[0] ?? code;
+}
+
+export function CountryField(props: {
+  label: string;
+  value: string;
+  onChange: (code: string) => void;
+}): ReactNode {
+  const { language } = useFormat();
+
+  const options = useMemo(() => {
+    const collator = new Intl.Collator(language);
+
+    return countries
+      .filter((code) => code in NAMES[language])
+      .map((code) => ({ value: code, title: countryName(code, language) }))
+      .sort((a, b) => collator.compare(a.title, b.title));
+  }, [language]);
+
+  return <SelectField options={options} {...props} />;
+}

@@ -1,0 +1,84 @@
+import { formatPhone, type Customer } from '@pots/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSession } from '../../session/use-session.ts';
+import { Button } from '../../ui/button.tsx';
+import { Headline } from '../../ui/message.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { LogOutButton } from '../auth/log-out-button.tsx';
+import { detailsSchema, type Application } from './application.ts';
+
+export function StatusScreen({
+  customer,
+  onResubmit,
+}: {
+  customer: Customer;
+  onResubmit: () => void;
+}): ReactNode {
+  const { t } = useTranslation('onboarding', { keyPrefix: 'status' });
+  const { vault } = useSession();
+
+  function resubmit(): void {
+    if (!vault.store.getState().application) void vault.save({ application: asTyped(customer) });
+    onResubmit();
+  }
+
+  switch (customer.kycState) {
+    case 'pending_review':
+      return (
+        <Screen footer={<LogOutButton />}>
+          <Headline icon="waiting" title={t('pendingTitle')} text={t('pendingText')} />
+        </Screen>
+      );
+
+    case 'approved':
+      return (
+        <Screen
+          footer={
+            <Button label={t('setPasscode')} onPress={() => vault.save({ application: null })} />
+          }
+        >
+          <Headline
+            icon="check"
+            title={t('approvedTitle')}
+            text={t('approvedText', { name: customer.firstName })}
+          />
+        </Screen>
+      );
+
+    case 'rejected':
+      return (
+        <Screen
+          footer={
+            <>
+              {customer.canResubmit && <Button label={t('resubmit')} onPress={resubmit} />}
+              <LogOutButton />
+            </>
+          }
+        >
+          <Headline
+            icon="document"
+            tone="warning"
+            title={t('rejectedTitle')}
+            text={t(customer.canResubmit ? 'oneMoreTry' : 'final')}
+          >
+            <View style={{ alignSelf: 'stretch' }}>
+              <Notice title={customer.rejectionReason ?? ''} />
+            </View>
+          </Headline>
+        </Screen>
+      );
+  }
+}
+
+function asTyped({ residencyCountry, taxCountry, ...customer }: Customer): Application {
+  return {
+    ...detailsSchema.cast(customer, { stripUnknown: true }),
+    birthDate: customer.birthDate.split('-').reverse().join('-'),
+    phone: formatPhone(customer.phone),
+    residencyCountry,
+    taxCountry,
+  };
+}

@@ -1,0 +1,58 @@
+import { limits, type SigningKey } from '@pots/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSecrets, useSession } from '../../session/use-session.ts';
+import { DigitPad } from '../../ui/digit-pad.tsx';
+import { readBiometricKey, tryPasscode } from './passcode.ts';
+
+interface Props extends PropsWithChildren {
+  /** What the phone's own biometric prompt says. */
+  reason: string;
+  onKey: (key: SigningKey) => void;
+}
+
+/** Gets a signing key from the customer: by biometrics where those are on, or by passcode. */
+export function PasscodePrompt({ reason, onKey, children }: Props): ReactNode {
+  const { t } = useTranslation('passcode');
+  const session = useSession();
+  const biometrics = useSecrets((secrets) => secrets.biometrics);
+  const [error, setError] = useState<string>();
+
+  const { mutate: askSensor } = useMutation({
+    mutationFn: () => readBiometricKey(session, reason),
+    onSuccess(key) {
+      if (key) onKey(key);
+      if (key === null) setError(t('biometricsChanged'));
+    },
+  });
+
+  useEffect(() => {
+    if (biometrics) askSensor();
+  }, [biometrics, askSensor]);
+
+  async function check(passcode: string): Promise<void> {
+    const key = await tryPasscode(session, passcode);
+    if (key) return onKey(key);
+
+    const tries = limits.passcodeTries - session.vault.store.getState().wrongPasscodes;
+    setError(tries > 1 ? t('wrong', { tries }) : t('wrongLastTry'));
+    session.device.buzz('error');
+  }
+
+  return (
+    <DigitPad
+      label={t('pad.label')}
+      length={limits.passcodeDigits}
+      onComplete={check}
+      error={error}
+      extraKey={
+        biometrics
+          ? { icon: biometrics, label: t(`${biometrics}.use`), onPress: askSensor }
+          : undefined
+      }
+    >
+      {children}
+    </DigitPad>
+  );
+}

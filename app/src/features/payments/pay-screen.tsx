@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../api/overview.ts';
+import { Badge, Tile } from '../../ui/badge.tsx';
+import { Card, Section } from '../../ui/card.tsx';
+import { Row } from '../../ui/row.tsx';
+import { Screen, TabTitle } from '../../ui/screen.tsx';
+
+export function PayScreen(): ReactNode {
+  const { t } = useTranslation(['payments', 'pots', 'topups', 'ui']);
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+
+  return (
+    <Screen header={<TabTitle title={t('ui:tabs.Pay')} />}>
+      <Card>
+        <Row
+          leading={<Tile gradient="forest" icon="bank" />}
+          title={t('transfer.title')}
+          subtitle={t('transfer.text')}
+          onPress={() => navigation.navigate('Transfer')}
+          isDisabled={isOffline}
+        />
+      </Card>
+
+      <Section title={t('yourMoney')}>
+        <Card>
+          <Row
+            leading={<Badge icon="move" />}
+            title={t('pots:move.title')}
+            subtitle={t('move')}
+            onPress={() => navigation.navigate('Move', {})}
+            isDisabled={isOffline}
+          />
+          <Row
+            leading={<Badge icon="add" />}
+            title={t('topups:addMoney')}
+            subtitle={t('addMoney')}
+            onPress={() => navigation.navigate('AddMoney')}
+            isDisabled={isOffline}
+          />
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Translation } from '../../i18n/translation.ts';
+
+export const en = {
+  transfer: { title: 'Transfer', text: 'To any IBAN in Europe’s SEPA area' },
+  yourMoney: 'Your own money',
+  move: 'Between your pots, at once',
+  addMoney: 'By iDEAL or by transfer',
+  pay: 'Pay {{amount}}',
+  to: 'to {{name}}',
+  amountTo: '{{amount}} to {{name}}',
+  nothingLeft: 'No money has left your pot.',
+  pending: {
+    title: 'Payment pending',
+    text: 'It has left {{pot}} and is on its way. You need not wait here.',
+  },
+  booked: { title: 'Payment booked', text: 'Paid from {{pot}}.' },
+  moved: 'Money moved',
+  failed: 'Payment failed',
+  unknown: {
+    title: 'Checking what happened',
+    text: 'We got no answer, so this may or may not have gone through. Do not send it again: we will tell you here and on Home.',
+  },
+  wentThrough: 'This went through',
+  notSent: 'This was not sent',
+  understood: 'OK',
+} as const;
+
+export const nl: Translation<typeof en> = {
+  transfer: { title: 'Overboeken', text: 'Naar elk IBAN in het Europese SEPA-gebied' },
+  yourMoney: 'Je eigen geld',
+  move: 'Tussen je potjes, direct',
+  addMoney: 'Met iDEAL of een overboeking',
+  pay: 'Betaal {{amount}}',
+  to: 'aan {{name}}',
+  amountTo: '{{amount}} naar {{name}}',
+  nothingLeft: 'Er is geen geld uit je potje gegaan.',
+  pending: {
+    title: 'Betaling in behandeling',
+    text: 'Het geld is uit {{pot}} en onderweg. Je hoeft hier niet te wachten.',
+  },
+  booked: { title: 'Betaling geboekt', text: 'Betaald uit {{pot}}.' },
+  moved: 'Geld verplaatst',
+  failed: 'Betaling mislukt',
+  unknown: {
+    title: 'We zoeken uit wat er gebeurd is',
+    text: 'We kregen geen antwoord, dus dit kan wel of niet gelukt zijn. Verstuur het niet opnieuw: je ziet de uitkomst hier en op Start.',
+  },
+  wentThrough: 'Dit is verstuurd',
+  notSent: 'Dit is niet verstuurd',
+  understood: 'Oké',
+};

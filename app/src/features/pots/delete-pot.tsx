@@ -1,0 +1,84 @@
+import type { Pot } from '@pots/contract';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { changePots, useIsOffline } from '../../api/overview.ts';
+import { useFormat } from '../../i18n/format.ts';
+import { useSession } from '../../session/use-session.ts';
+import { Button } from '../../ui/button.tsx';
+import { ErrorNotice, Notice } from '../../ui/notice.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { Text } from '../../ui/text.tsx';
+
+/** Deletes a pot, or says what stands in the way and offers to mend that. */
+export function DeletePot({ pot }: { pot: Pot }): ReactNode {
+  const { t } = useTranslation('pots');
+  const [isAsking, setIsAsking] = useState(false);
+  const close = (): void => setIsAsking(false);
+
+  return (
+    <>
+      <Button
+        look="danger"
+        icon="trash"
+        label={t('delete.action')}
+        onPress={() => setIsAsking(true)}
+        isDisabled={useIsOffline()}
+      />
+
+      {isAsking && (
+        <Sheet title={t('delete.question', { name: pot.name })} onClose={close}>
+          <NextStep pot={pot} onLeave={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function NextStep({ pot, onLeave }: { pot: Pot; onLeave: () => void }): ReactNode {
+  const { t } = useTranslation(['pots', 'errors']);
+  const { money } = useFormat();
+  const { api, queryClient } = useSession();
+  const navigation = useNavigation();
+
+  const remove = useMutation({
+    mutationFn: () => api.deletePot({ potId: pot.id }),
+    onSuccess() {
+      navigation.dispatch(StackActions.popTo('Tabs'));
+      changePots(queryClient, (pots) => pots.filter(({ id }) => id !== pot.id));
+    },
+  });
+
+  function moveMoneyOut(): void {
+    onLeave();
+    navigation.navigate('Move', { fromPotId: pot.id });
+  }
+
+  if (pot.balanceCents > 0) {
+    return (
+      <>
+        <Notice
+          title={t('errors:pot_not_empty')}
+          text={t('delete.stillHolds', { amount: money(pot.balanceCents) })}
+        />
+        <Button label={t('move.title')} onPress={moveMoneyOut} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <Text colour="muted" isCentred>
+        {t('delete.text')}
+      </Text>
+      <ErrorNotice error={remove.error} />
+      <Button
+        look="danger"
+        label={t('delete.action')}
+        onPress={remove.mutate}
+        isBusy={remove.isPending}
+      />
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useAccount } from '../../api/overview.ts';
+import { IconButton } from '../../ui/button.tsx';
+import { Icon } from '../../ui/icon.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Inline, Stack } from '../../ui/stack.tsx';
+import { Tappable } from '../../ui/tappable.tsx';
+import { Text } from '../../ui/text.tsx';
+import { size, useColours } from '../../ui/theme.ts';
+import { UnansweredNotices } from '../payments/unanswered-notices.tsx';
+import { HomeHeader } from './home-header.tsx';
+import { PotFace, potShape } from './pot-face.tsx';
+
+const WIDTH_FOR_TWO_COLUMNS = 280;
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation(['pots', 'errors']);
+  const navigation = useNavigation();
+  const { state } = useAccount();
+
+  return (
+    <ScrollView>
+      <HomeHeader />
+
+      <Stack style={styles.content}>
+        {state !== 'open' && <Notice icon="lock" title={t(`errors:account_${state}`)} />}
+        <UnansweredNotices />
+
+        <Inline style={styles.potsTitle}>
+          <Text role="heading" variant="heading">
+            {t('home.yourPots')}
+          </Text>
+          <IconButton
+            icon="add"
+            colour="accent"
+            ground="accentGround"
+            label={t('newPot')}
+            onPress={() => navigation.navigate('EditPot')}
+          />
+        </Inline>
+        <PotGrid />
+      </Stack>
+    </ScrollView>
+  );
+}
+
+function PotGrid(): ReactNode {
+  const navigation = useNavigation();
+  const { pots } = useAccount();
+  const { width, fontScale } = useWindowDimensions();
+  const cell = [styles.cell, width / fontScale >= WIDTH_FOR_TWO_COLUMNS && styles.half];
+
+  return (
+    <View style={styles.grid}>
+      {pots.map((pot) => (
+        <Tappable
+          key={pot.id}
+          testID="pot"
+          onPress={() => navigation.navigate('Pot', { potId: pot.id })}
+          style={cell}
+        >
+          <PotFace pot={pot} />
+        </Tappable>
+      ))}
+
+      {pots.length === 1 && (
+        <Tappable onPress={() => navigation.navigate('EditPot')} style={cell}>
+          <FirstPot />
+        </Tappable>
+      )}
+    </View>
+  );
+}
+
+function FirstPot(): ReactNode {
+  const { t } = useTranslation('pots');
+
+  return (
+    <Stack gap={8} style={[potShape, styles.firstPot, { borderColor: useColours().outline }]}>
+      <Icon name="pot" colour="accent" size={32} />
+      <Text variant="strong" colour="accent" isCentred>
+        {t('home.firstPot')}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: size.margin, paddingTop: size.inset },
+  potsTitle: { justifyContent: 'space-between', marginVertical: -4, marginRight: -4 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -size.gap / 2 },
+  cell: { width: '100%', padding: size.gap / 2 },
+  half: { width: '50%' },
+  firstPot: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+  },
+});

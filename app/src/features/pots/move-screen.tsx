@@ -1,0 +1,105 @@
+import type { Pot } from '@pots/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sendOnce, type Sent } from '../../api/money-actions.ts';
+import { potOrMain, useAccount, useIsOffline } from '../../api/overview.ts';
+import { useFormat } from '../../i18n/format.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { useSession } from '../../session/use-session.ts';
+import { AmountPad } from '../../ui/amount-pad.tsx';
+import { Button, Chip } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
+import { valueOf } from '../../ui/form.tsx';
+import { EmptyState } from '../../ui/message.tsx';
+import { ErrorNotice } from '../../ui/notice.tsx';
+import { Screen, TopBar } from '../../ui/screen.tsx';
+import { parseAmountWithin } from '../payments/amount-rules.ts';
+import { PotChoice } from './pot-choice.tsx';
+
+export function MoveScreen({ navigation, route: { params } }: ScreenProps<'Move'>): ReactNode {
+  const { t } = useTranslation('pots');
+  const account = useAccount();
+
+  const from = potOrMain(account, params.fromPotId);
+  const others = account.pots.filter((pot) => pot !== from);
+  const to = others.find(({ id }) => id === params.toPotId) ?? others[0];
+
+  if (to) return <MoveForm from={from} to={to} navigation={navigation} />;
+
+  return (
+    <Screen header={<TopBar exit="close" title={t('move.title')} />}>
+      <EmptyState icon="pot" title={t('move.needsTwoPots')}>
+        <Button label={t('home.firstPot')} onPress={() => navigation.replace('EditPot')} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function MoveForm({
+  from,
+  to,
+  navigation,
+}: { from: Pot; to: Pot } & Pick<ScreenProps<'Move'>, 'navigation'>): ReactNode {
+  const { t } = useTranslation('pots');
+  const { money, typedMoney } = useFormat();
+  const session = useSession();
+  const isOffline = useIsOffline();
+  const [text, setText] = useState('');
+
+  const move = useMutation({
+    mutationFn: (amountCents: number) =>
+      sendOnce(session, { amountCents, recipient: to.name }, (idempotencyKey) =>
+        session.api.move({ fromPotId: from.id, toPotId: to.id, amountCents, idempotencyKey }),
+      ),
+  });
+
+  function leave(sent: Sent): void {
+    if ('unanswered' in sent) return navigation.replace('PaymentResult', sent);
+
+    setText('');
+    session.device.buzz('success');
+    navigation.goBack();
+  }
+
+  const amount = parseAmountWithin(text, { insufficient_funds: from.balanceCents });
+  const cents = amount.ok ? amount.value : undefined;
+  const toTargetCents = Math.min((to.targetCents ?? 0) - to.balanceCents, from.balanceCents);
+
+  // Choosing the pot on the other side swaps the two.
+  const chooseFrom = (id: string): void =>
+    navigation.setParams({ fromPotId: id, toPotId: id === to.id ? from.id : to.id });
+  const chooseTo = (id: string): void =>
+    navigation.setParams({ toPotId: id, fromPotId: id === from.id ? to.id : from.id });
+
+  return (
+    <Screen
+      header={<TopBar exit="close" title={t('move.title')} />}
+      footer={
+        <>
+          <ErrorNotice error={move.error} />
+          <Button
+            label={cents ? t('move.action', { amount: money(cents) }) : t('move.title')}
+            onPress={() => move.mutate(valueOf(amount), { onSuccess: leave })}
+            isDisabled={!cents || isOffline}
+            isBusy={move.isPending}
+          />
+        </>
+      }
+    >
+      <Card>
+        <PotChoice side="from" pot={from} amountCents={cents} onChange={chooseFrom} />
+        <PotChoice side="to" pot={to} amountCents={cents} onChange={chooseTo} />
+      </Card>
+
+      <AmountPad text={text} onChange={setText} amount={amount}>
+        {from.balanceCents > 0 && (
+          <Chip label={t('move.all')} onPress={() => setText(typedMoney(from.balanceCents))} />
+        )}
+        {toTargetCents > 0 && (
+          <Chip label={t('move.fill')} onPress={() => setText(typedMoney(toTargetCents))} />
+        )}
+      </AmountPad>
+    </Screen>
+  );
+}

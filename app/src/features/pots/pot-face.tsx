@@ -1,0 +1,74 @@
+import type { Pot } from '@pots/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../i18n/format.ts';
+import { Amount } from '../../ui/amount.tsx';
+import { Gradient } from '../../ui/gradient.tsx';
+import { ProgressBar } from '../../ui/progress-bar.tsx';
+import { Inline, Stack } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+import { size } from '../../ui/theme.ts';
+
+type Shown = Pick<Pot, 'name' | 'colour' | 'balanceCents' | 'targetCents'>;
+
+export const potShape = {
+  flexGrow: 1,
+  minHeight: 140,
+  padding: size.inset,
+  borderRadius: size.corner,
+};
+
+/** A pot as a coloured tile. */
+export function PotFace({ pot }: { pot: Shown }): ReactNode {
+  return (
+    <Gradient name={pot.colour} style={[potShape, styles.spread]}>
+      <Stack gap={2}>
+        <Text variant="strong" colour="white" numberOfLines={2}>
+          {pot.name}
+        </Text>
+        <Amount cents={pot.balanceCents} size="small" colour="white" />
+      </Stack>
+      <TargetProgress pot={pot} />
+    </Gradient>
+  );
+}
+
+export function TargetProgress({
+  pot: { balanceCents, targetCents },
+  showsRest,
+}: {
+  pot: Shown;
+  showsRest?: boolean;
+}): ReactNode {
+  const { t } = useTranslation('pots');
+  const { roundMoney } = useFormat();
+  if (!targetCents) return null;
+
+  // Rounded down, so that 100% means reached.
+  const percent = Math.min(100, Math.floor((100 * balanceCents) / targetCents));
+  const rest =
+    percent === 100 ? t('reached') : t('toGo', { amount: roundMoney(targetCents - balanceCents) });
+
+  return (
+    <Stack gap={6}>
+      <ProgressBar percent={percent} isOnGradient />
+      <Inline wraps style={styles.captions}>
+        <Text variant="caption" colour="white" style={styles.shrinks}>
+          {t('progress', { percent, target: roundMoney(targetCents) })}
+        </Text>
+        {showsRest && (
+          <Text variant="caption" colour="white">
+            {rest}
+          </Text>
+        )}
+      </Inline>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  spread: { justifyContent: 'space-between', gap: size.gap },
+  captions: { justifyContent: 'space-between', rowGap: 0 },
+  shrinks: { flexShrink: 1 },
+});

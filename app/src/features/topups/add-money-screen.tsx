@@ -1,0 +1,55 @@
+import { formatIban } from '@pots/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount, useIsOffline } from '../../api/overview.ts';
+import { useProfile } from '../../api/profile.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { Tile } from '../../ui/badge.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Card, Fact, Section } from '../../ui/card.tsx';
+import { useAnnouncement } from '../../ui/notice.tsx';
+import { Row } from '../../ui/row.tsx';
+import { Screen, TopBar } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useCopy } from '../../ui/use-copy.ts';
+
+export function AddMoneyScreen({ navigation }: ScreenProps<'AddMoney'>): ReactNode {
+  const { t } = useTranslation('topups');
+  const { iban } = useAccount();
+  const customer = useProfile().data?.customer;
+  const { copy, isCopied } = useCopy(iban);
+  useAnnouncement(isCopied ? t('copied') : undefined);
+
+  return (
+    <Screen header={<TopBar exit="close" title={t('addMoney')} />}>
+      <Card>
+        <Row
+          leading={<Tile gradient="berry" icon="instant" />}
+          title={t('ideal.title')}
+          subtitle={t('ideal.text')}
+          onPress={() => navigation.navigate('Topup')}
+          isDisabled={useIsOffline()}
+        />
+      </Card>
+
+      <Section title={t('byTransfer')}>
+        <Card>
+          <Fact name={t('iban')} value={formatIban(iban)} />
+          {customer && (
+            <Fact name={t('holder')} value={`${customer.firstName} ${customer.lastName}`} />
+          )}
+        </Card>
+      </Section>
+
+      <Button
+        look="soft"
+        icon={isCopied ? 'check' : 'copy'}
+        label={t(isCopied ? 'copied' : 'copy')}
+        onPress={copy}
+      />
+      <Text variant="caption" colour="muted" isCentred>
+        {t('landsInMain')}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { Translation } from '../../i18n/translation.ts';
+
+export const en = {
+  addMoney: 'Add money',
+  ideal: { title: 'Top up with iDEAL', text: 'From another Dutch bank, in seconds' },
+  byTransfer: 'Or transfer to your account',
+  holder: 'Name',
+  iban: 'IBAN',
+  copy: 'Copy IBAN',
+  copied: 'IBAN copied',
+  landsInMain: 'Transfers land in Main. Use this IBAN for your salary too.',
+  action: 'Top up {{amount}}',
+  nothingTaken: 'Nothing was taken from your other bank.',
+  backToCheckout: 'Back to iDEAL',
+  status: {
+    open: {
+      title: 'Waiting for confirmation',
+      text: 'Your other bank has not confirmed the payment yet.',
+    },
+    slow: {
+      title: 'This is taking longer than usual',
+      text: 'If you paid, we add the money as soon as your bank confirms. You need not wait here.',
+    },
+    paid: { title: 'Money added', text: '{{amount}} is in {{pot}}.' },
+    canceled: 'Top-up cancelled',
+    expired: 'Top-up expired',
+    failed: 'Top-up failed',
+    under_review: {
+      title: 'We are looking into this top-up',
+      text: 'The payment does not match what you asked for, so one of us checks it first.',
+    },
+  },
+} as const;
+
+export const nl: Translation<typeof en> = {
+  addMoney: 'Geld storten',
+  ideal: { title: 'Storten met iDEAL', text: 'Van een andere Nederlandse bank, in seconden' },
+  byTransfer: 'Of maak over naar je rekening',
+  holder: 'Naam',
+  iban: 'IBAN',
+  copy: 'Kopieer IBAN',
+  copied: 'IBAN gekopieerd',
+  landsInMain: 'Overboekingen komen in Main. Gebruik dit IBAN ook voor je salaris.',
+  action: 'Stort {{amount}}',
+  nothingTaken: 'Er is niets van je andere bank afgeschreven.',
+  backToCheckout: 'Terug naar iDEAL',
+  status: {
+    open: {
+      title: 'Wachten op bevestiging',
+      text: 'Je andere bank heeft de betaling nog niet bevestigd.',
+    },
+    slow: {
+      title: 'Dit duurt langer dan normaal',
+      text: 'Als je betaald hebt, zetten we het geld erbij zodra je bank het bevestigt. Je hoeft hier niet te wachten.',
+    },
+    paid: { title: 'Geld gestort', text: '{{amount}} staat in {{pot}}.' },
+    canceled: 'Storting geannuleerd',
+    expired: 'Storting verlopen',
+    failed: 'Storting mislukt',
+    under_review: {
+      title: 'We zoeken deze storting uit',
+      text: 'De betaling klopt niet met wat je vroeg, dus een van ons kijkt er eerst naar.',
+    },
+  },
+};

@@ -1,0 +1,110 @@
+import type { Topup } from '@pots/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { potOrMain, refreshOverview, useAccount } from '../../api/overview.ts';
+import { useFormat } from '../../i18n/format.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { useSession } from '../../session/use-session.ts';
+import { Button } from '../../ui/button.tsx';
+import { Headline } from '../../ui/message.tsx';
+import { Screen } from '../../ui/screen.tsx';
+
+const POLL_EVERY_MS = 1500;
+const POLL_FOR_MS = 2 * 60_000;
+
+export function TopupResultScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'TopupResult'>): ReactNode {
+  const { t } = useTranslation(['topups', 'ui']);
+  const { api, device, queryClient } = useSession();
+  const [hasGivenUp, setHasGivenUp] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasGivenUp(true), POLL_FOR_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const { data: topup } = useQuery({
+    queryKey: ['topup', params.topupId],
+    queryFn: () => api.getTopup(params),
+    refetchInterval: ({ state }) =>
+      !hasGivenUp && (state.data?.status ?? 'open') === 'open' && POLL_EVERY_MS,
+  });
+
+  useEffect(() => {
+    if (topup?.status !== 'paid') return;
+
+    device.buzz('success');
+    void refreshOverview(queryClient);
+  }, [device, queryClient, topup?.status]);
+
+  async function reopenCheckout({ checkoutUrl, returnUrl }: Topup): Promise<void> {
+    await device.openCheckout(checkoutUrl, returnUrl);
+    navigation.replace('TopupResult', params);
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          {topup?.status === 'open' && (
+            <Button look="soft" label={t('backToCheckout')} onPress={() => reopenCheckout(topup)} />
+          )}
+          <Button label={t('ui:done')} onPress={() => navigation.goBack()} />
+        </>
+      }
+    >
+      <Status topup={topup} hasGivenUp={hasGivenUp} />
+    </Screen>
+  );
+}
+
+function Status({
+  topup,
+  hasGivenUp,
+}: {
+  topup: Topup | undefined;
+  hasGivenUp: boolean;
+}): ReactNode {
+  const { t } = useTranslation('topups');
+  const { money } = useFormat();
+  const pot = potOrMain(useAccount(), topup?.potId);
+
+  const waiting = (reason: 'open' | 'slow' | 'under_review'): ReactNode => (
+    <Headline
+      icon="waiting"
+      tone="warning"
+      title={t(`status.${reason}.title`)}
+      text={t(`status.${reason}.text`)}
+    />
+  );
+
+  switch (topup?.status) {
+    case undefined:
+    case 'open':
+      return waiting(hasGivenUp ? 'slow' : 'open');
+    case 'under_review':
+      return waiting('under_review');
+    case 'paid':
+      return (
+        <Headline
+          icon="check"
+          title={t('status.paid.title')}
+          text={t('status.paid.text', { amount: money(topup.amountCents), pot: pot.name })}
+        />
+      );
+    case 'canceled':
+    case 'expired':
+    case 'failed':
+      return (
+        <Headline
+          icon="close"
+          tone="danger"
+          title={t(`status.${topup.status}`)}
+          text={t('nothingTaken')}
+        />
+      );
+  }
+}

@@ -1,0 +1,77 @@
+import { limits, type Topup } from '@pots/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as newKey } from 'uuid';
+import { potOrMain, useAccount, useIsOffline } from '../../api/overview.ts';
+import { useFormat } from '../../i18n/format.ts';
+import { endFlowWith } from '../../navigation/end-flow.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { useSession } from '../../session/use-session.ts';
+import { AmountPad } from '../../ui/amount-pad.tsx';
+import { Button, Chip } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
+import { valueOf } from '../../ui/form.tsx';
+import { ErrorNotice } from '../../ui/notice.tsx';
+import { Screen, TopBar } from '../../ui/screen.tsx';
+import { parseAmountWithin } from '../payments/amount-rules.ts';
+import { PotChoice } from '../pots/pot-choice.tsx';
+
+const SUGGESTIONS_CENTS = [25_00, 100_00, 500_00];
+
+export function TopupScreen({ navigation }: ScreenProps<'Topup'>): ReactNode {
+  const { t } = useTranslation('topups');
+  const { money, roundMoney, typedMoney } = useFormat();
+  const { api, device } = useSession();
+  const isOffline = useIsOffline();
+
+  const [potId, setPotId] = useState<string>();
+  const [text, setText] = useState('');
+  const pot = potOrMain(useAccount(), potId);
+  const amount = parseAmountWithin(text, { topup_limit_exceeded: limits.topupCents });
+  const cents = amount.ok ? amount.value : undefined;
+
+  const checkOut = useMutation({
+    async mutationFn(amountCents: number) {
+      // The key need not be saved: a top-up whose reply is lost has a checkout that nobody opens.
+      const topup = await api.createTopup({ amountCents, potId: pot.id, idempotencyKey: newKey() });
+      await device.openCheckout(topup.checkoutUrl, topup.returnUrl);
+
+      return topup;
+    },
+  });
+
+  const showResult = ({ id }: Topup): void =>
+    navigation.dispatch(endFlowWith('TopupResult', { topupId: id }));
+
+  return (
+    <Screen
+      header={<TopBar title={t('ideal.title')} />}
+      footer={
+        <>
+          <ErrorNotice error={checkOut.error} text={t('nothingTaken')} />
+          <Button
+            label={cents ? t('action', { amount: money(cents) }) : t('ideal.title')}
+            onPress={() => checkOut.mutate(valueOf(amount), { onSuccess: showResult })}
+            isDisabled={!cents || isOffline}
+            isBusy={checkOut.isPending}
+          />
+        </>
+      }
+    >
+      <Card>
+        <PotChoice side="to" pot={pot} amountCents={cents} onChange={setPotId} />
+      </Card>
+
+      <AmountPad text={text} onChange={setText} amount={amount}>
+        {SUGGESTIONS_CENTS.map((suggestion) => (
+          <Chip
+            key={suggestion}
+            label={roundMoney(suggestion)}
+            onPress={() => setText(typedMoney(suggestion))}
+          />
+        ))}
+      </AmountPad>
+    </Screen>
+  );
+}

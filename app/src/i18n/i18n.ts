@@ -1,0 +1,34 @@
+import { languages, type Language } from '@pots/contract';
+import { getLocales } from 'expo-localization';
+import { createInstance, type i18n as I18n, type ResourceLanguage } from 'i18next';
+import { namespaces } from './resources.ts';
+
+/** The first of the phone's languages that we speak, or English. */
+function phoneLanguage(): Language {
+  const spoken = getLocales().flatMap(({ languageCode }) =>
+    languages.filter((language) => language === languageCode),
+  );
+
+  return spoken[0] ?? 'en';
+}
+
+function textsIn(language: Language): ResourceLanguage {
+  return Object.fromEntries(
+    Object.entries(namespaces).map(([name, texts]) => [name, texts[language]]),
+  );
+}
+
+export function createI18n(): I18n {
+  const i18n = createInstance();
+
+  void i18n.init({
+    lng: phoneLanguage(),
+    resources: { en: textsIn('en'), nl: textsIn('nl') },
+    defaultNS: 'ui',
+    initAsync: false,
+    // React Native shows text as text.
+    interpolation: { escapeValue: false },
+  });
+
+  return i18n;
+}

@@ -1,0 +1,37 @@
+import * as activity from '../features/activity/texts.ts';
+import * as auth from '../features/auth/texts.ts';
+import * as terms from '../features/onboarding/terms.ts';
+import * as onboarding from '../features/onboarding/texts.ts';
+import * as passcode from '../features/passcode/texts.ts';
+import * as payments from '../features/payments/texts.ts';
+import * as pots from '../features/pots/texts.ts';
+import * as profile from '../features/profile/texts.ts';
+import * as topups from '../features/topups/texts.ts';
+import * as transfers from '../features/transfers/texts.ts';
+import * as ui from '../ui/texts.ts';
+import * as errors from './error-texts.ts';
+
+/** Each feature keeps its texts, in both languages, in its own folder. */
+export const namespaces = {
+  activity,
+  auth,
+  errors,
+  onboarding,
+  passcode,
+  payments,
+  pots,
+  profile,
+  terms,
+  topups,
+  transfers,
+  ui,
+};
+
+type Namespaces = typeof namespaces;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'ui';
+    resources: { [Name in keyof Namespaces]: Namespaces[Name]['en'] };
+  }
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { TransactionScreen } from '../features/activity/transaction-screen.tsx';
+import { AppLock } from '../features/passcode/app-lock.tsx';
+import { PaymentResultScreen } from '../features/payments/payment-result-screen.tsx';
+import { EditPotScreen } from '../features/pots/edit-pot-screen.tsx';
+import { MoveScreen } from '../features/pots/move-screen.tsx';
+import { PotScreen } from '../features/pots/pot-screen.tsx';
+import { AddMoneyScreen } from '../features/topups/add-money-screen.tsx';
+import { TopupResultScreen } from '../features/topups/topup-result-screen.tsx';
+import { TopupScreen } from '../features/topups/topup-screen.tsx';
+import { ReviewTransferScreen } from '../features/transfers/review-transfer-screen.tsx';
+import { TransferScreen } from '../features/transfers/transfer-screen.tsx';
+import { LiveAccount } from './live-account.tsx';
+import { Navigator, Route } from './navigator.tsx';
+import { TabBar } from './tab-bar.tsx';
+
+// Not `presentation: 'modal'`: iOS would keep such a screen on top of the lock screen.
+const FROM_BELOW = { animation: 'slide_from_bottom', animationDuration: 250 } as const;
+
+export function Account({ startsLocked }: { startsLocked: boolean }): ReactNode {
+  return (
+    <AppLock startsLocked={startsLocked}>
+      <LiveAccount>
+        <Navigator start={['Tabs']}>
+          <Route name="Tabs" component={TabBar} />
+          <Route name="Pot" component={PotScreen} />
+          <Route name="EditPot" component={EditPotScreen} options={FROM_BELOW} />
+          <Route name="Move" component={MoveScreen} options={FROM_BELOW} />
+          <Route name="AddMoney" component={AddMoneyScreen} options={FROM_BELOW} />
+          <Route name="Topup" component={TopupScreen} />
+          <Route name="TopupResult" component={TopupResultScreen} />
+          <Route name="Transfer" component={TransferScreen} options={FROM_BELOW} />
+          <Route name="ReviewTransfer" component={ReviewTransferScreen} />
+          <Route name="PaymentResult" component={PaymentResultScreen} />
+          <Route name="Transaction" component={TransactionScreen} />
+        </Navigator>
+      </LiveAccount>
+    </AppLock>
+  );
+}

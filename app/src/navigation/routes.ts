@@ -1,0 +1,40 @@
+import type { Input, PhotoKind } from '@pots/contract';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Sent } from '../api/money-actions.ts';
+
+export type Tabs = Record<'Home' | 'Pay' | 'Activity' | 'Profile', undefined>;
+
+/** Every screen, with its parameters. */
+export type Routes = {
+  Welcome: undefined;
+  Register: undefined;
+  LogIn: undefined;
+  Code: undefined;
+
+  Details: undefined;
+  Residency: undefined;
+  Photos: undefined;
+  Capture: { kind: PhotoKind };
+  Terms: undefined;
+
+  Tabs: NavigatorScreenParams<Tabs> | undefined;
+  Pot: { potId: string };
+  EditPot: { potId: string } | undefined;
+  Move: { fromPotId?: string; toPotId?: string };
+  AddMoney: undefined;
+  Topup: undefined;
+  TopupResult: { topupId: string };
+  Transfer: { potId: string } | undefined;
+  ReviewTransfer: Required<Omit<Input<'transfer'>, 'idempotencyKey'>>;
+  PaymentResult: Sent;
+  Transaction: { transactionId: string };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

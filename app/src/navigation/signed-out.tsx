@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { CodeScreen } from '../features/auth/code-screen.tsx';
+import { CredentialsScreen } from '../features/auth/credentials-screen.tsx';
+import { WelcomeScreen } from '../features/auth/welcome-screen.tsx';
+import type { Session } from '../session/session.ts';
+import { useSession } from '../session/use-session.ts';
+import { Navigator, Route } from './navigator.tsx';
+import type { Routes } from './routes.ts';
+
+export function SignedOut(): ReactNode {
+  return (
+    <Navigator start={['Welcome', ...screensToResume(useSession())]}>
+      <Route name="Welcome" component={WelcomeScreen} />
+      <Route name="Register" component={CredentialsScreen} />
+      <Route name="LogIn" component={CredentialsScreen} />
+      <Route name="Code" component={CodeScreen} />
+    </Navigator>
+  );
+}
+
+function screensToResume({ vault, lastEnding }: Session): (keyof Routes)[] {
+  const { signIn } = vault.store.getState();
+
+  // The phone may have closed the app while its owner was fetching the code.
+  if (signIn?.challengeId) return [signIn.flow, 'Code'];
+
+  return lastEnding && lastEnding !== 'loggedOut' ? ['LogIn'] : [];
+}

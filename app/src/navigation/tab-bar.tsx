@@ -1,0 +1,55 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActivityScreen } from '../features/activity/activity-screen.tsx';
+import { PayScreen } from '../features/payments/pay-screen.tsx';
+import { HomeScreen } from '../features/pots/home-screen.tsx';
+import { ProfileScreen } from '../features/profile/profile-screen.tsx';
+import { font } from '../ui/fonts.ts';
+import { Icon, type IconName } from '../ui/icon.tsx';
+import { useColours } from '../ui/theme.ts';
+import type { Tabs } from './routes.ts';
+
+const Tab = createBottomTabNavigator<Tabs>();
+
+const HEIGHT = 64;
+const ICONS: Record<keyof Tabs, IconName> = {
+  Home: 'home',
+  Pay: 'pay',
+  Activity: 'activity',
+  Profile: 'profile',
+};
+
+export function TabBar(): ReactNode {
+  const { t } = useTranslation();
+  const { muted } = useColours();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <Tab.Navigator
+      screenOptions={({ route: { name } }) => ({
+        headerShown: false,
+        title: t(`tabs.${name}`),
+        tabBarIcon: ({ focused }) => (
+          <Icon name={ICONS[name]} colour={focused ? 'accent' : 'muted'} size={24} />
+        ),
+        tabBarInactiveTintColor: muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: {
+          fontFamily: font.semibold,
+          fontWeight: 'normal',
+          fontSize: 12,
+          lineHeight: 16,
+        },
+        tabBarStyle: { height: HEIGHT + bottom, paddingTop: 4 },
+      })}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Pay" component={PayScreen} />
+      <Tab.Screen name="Activity" component={ActivityScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,60 @@
+import { createClient, type Client, type Tokens } from '@pots/contract';
+import type { QueryClient } from '@tanstack/react-query';
+import { createQueryClient } from '../api/query-client.ts';
+import type { Device } from '../device/device.ts';
+import { openVault, type Vault } from './vault.ts';
+
+export type Ending = 'loggedOut' | 'forgotPasscode' | 'tooManyTries' | 'signedOutByBank';
+
+/** Everything that belongs to one person's use of the app. Logging out replaces it as a whole. */
+export interface Session {
+  device: Device;
+  vault: Vault;
+  api: Client;
+  queryClient: QueryClient;
+  /** Why the session before this one ended. */
+  lastEnding: Ending | undefined;
+  end: (ending: Ending) => void;
+}
+
+interface SessionOptions {
+  device: Device;
+  apiUrl: string;
+  lastEnding?: Ending;
+  /** Gets the session that follows, which opens once this one has been wiped. */
+  onEnd: (next: Promise<Session>) => void;
+}
+
+export async function openSession(options: SessionOptions): Promise<Session> {
+  const { device, apiUrl, lastEnding, onEnd } = options;
+  const vault = await openVault(device);
+  const queryClient = createQueryClient();
+  let hasEnded = false;
+
+  const api = createClient(apiUrl, {
+    tokens: () => tokensOf(vault),
+    saveTokens: (tokens) => vault.save({ tokens }),
+    onSignedOut: () => end('signedOutByBank'),
+  });
+
+  function end(ending: Ending): void {
+    if (hasEnded) return;
+    hasEnded = true;
+
+    // Logging out works offline too: the server then keeps a phone whose tokens are gone.
+    const { tokens } = vault.store.getState();
+    if (tokens) api.logOut({ refreshToken: tokens.refreshToken }).catch(() => {});
+
+    queryClient.clear();
+    onEnd(vault.destroy().then(() => openSession({ ...options, lastEnding: ending })));
+  }
+
+  return { device, vault, api, queryClient, lastEnding, end };
+}
+
+export function tokensOf(vault: Vault): Tokens {
+  const { tokens } = vault.store.getState();
+  if (!tokens) throw new Error('Nobody is signed in');
+
+  return tokens;
+}

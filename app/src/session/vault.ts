@@ -1,0 +1,102 @@
+import type { Tokens } from '@pots/contract';
+import { createStore, type StoreApi } from 'zustand';
+import type { BiometricKind, Device } from '../device/device.ts';
+
+/** A move or payment that was sent, and whose outcome the customer has not been told. */
+export interface Unanswered {
+  idempotencyKey: string;
+  amountCents: number;
+  /** The payee, or the pot that the money was for. */
+  recipient: string;
+}
+
+/** All that the app keeps in the keychain. A release must still read what the last one wrote. */
+export interface Secrets {
+  signIn: { flow: 'Register' | 'LogIn'; email: string; challengeId?: string } | null;
+  tokens: Tokens | null;
+  /** The wizard's fields as they were typed, until the account is open. */
+  application: Record<string, string> | null;
+  passcodeSecret: string | null;
+  passcodeVerifier: string | null;
+  wrongPasscodes: number;
+  biometrics: BiometricKind | null;
+  unanswered: Unanswered[];
+}
+
+const EMPTY: Secrets = {
+  signIn: null,
+  tokens: null,
+  application: null,
+  passcodeSecret: null,
+  passcodeVerifier: null,
+  wrongPasscodes: 0,
+  biometrics: null,
+  unanswered: [],
+};
+
+const INSTALLED_MARK = 'installed';
+
+/** One person's keychain items, mirrored in memory. */
+export interface Vault {
+  store: StoreApi<Secrets>;
+  /** Resolves once the keychain has the change. */
+  save(change: Partial<Secrets>): Promise<void>;
+  /** Afterwards it saves nothing, so a late reply cannot leave anything for the next person. */
+  destroy(): Promise<void>;
+}
+
+export async function openVault(device: Device): Promise<Vault> {
+  await forgetEarlierInstall(device);
+
+  const saved = await readSecrets(device);
+  const store = createStore(() => saved);
+  let lastWrite = Promise.resolve();
+  let isDestroyed = false;
+
+  function inTurn(write: () => Promise<void>): Promise<void> {
+    lastWrite = lastWrite.then(write, write);
+    return lastWrite;
+  }
+
+  return {
+    store,
+
+    async save(change) {
+      if (isDestroyed) return;
+      store.setState(change);
+
+      await inTurn(async () => {
+        for (const [name, value] of Object.entries(change)) {
+          await device.keychain.setItem(name, JSON.stringify(value));
+        }
+      });
+    },
+
+    destroy() {
+      isDestroyed = true;
+      return inTurn(() => wipe(device));
+    },
+  };
+}
+
+/** The keychain of iOS survives uninstalling. Plain storage does not, which gives a reinstall away. */
+async function forgetEarlierInstall(device: Device): Promise<void> {
+  if (await device.storage.getItem(INSTALLED_MARK)) return;
+
+  await wipe(device);
+  await device.storage.setItem(INSTALLED_MARK, 'yes');
+}
+
+async function readSecrets({ keychain }: Device): Promise<Secrets> {
+  const items = Object.entries(EMPTY).map(async ([name, empty]: [string, unknown]) => {
+    const json = await keychain.getItem(name);
+    return [name, json === null ? empty : (JSON.parse(json) as unknown)];
+  });
+
+  return Object.fromEntries(await Promise.all(items)) as Secrets;
+}
+
+async function wipe({ keychain, biometrics }: Device): Promise<void> {
+  for (const name of Object.keys(EMPTY)) await keychain.removeItem(name);
+  await biometrics.remove();
+}

@@ -1,0 +1,71 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput } from 'react-native';
+import { useFormat } from '../i18n/format.ts';
+import { useFittedFigure } from './amount.tsx';
+import type { Checked } from './form.tsx';
+import { Keypad } from './keypad.tsx';
+import { FieldError } from './notice.tsx';
+import { Inline, Middle } from './stack.tsx';
+import { useColours } from './theme.ts';
+
+const HAS_ALL_CENTS = /[.,]\d\d$/u;
+const ON_THE_WAY_TO_CENTS = /^0?(?:[.,]0?)?$/u;
+
+interface Props extends PropsWithChildren {
+  text: string;
+  onChange: (text: string) => void;
+  amount: Checked<number>;
+}
+
+/** An amount typed large, by our keypad, a hardware keyboard or pasting. Children are shortcuts. */
+export function AmountPad({ text, onChange, amount, children }: Props): ReactNode {
+  const { t } = useTranslation(['ui', 'errors']);
+  const { decimalMark } = useFormat();
+  const colours = useColours();
+  const { style, onLayout } = useFittedFigure(`€${text}`, 56);
+
+  const isFaulty = !amount.ok && !ON_THE_WAY_TO_CENTS.test(text);
+
+  function addDigit(digit: string): void {
+    if (!HAS_ALL_CENTS.test(text)) onChange(text === '0' ? digit : text + digit);
+  }
+
+  function addDecimalMark(): void {
+    if (!/[.,]/u.test(text)) onChange((text || '0') + decimalMark);
+  }
+
+  return (
+    <>
+      <Middle gap={4} onLayout={onLayout}>
+        <TextInput
+          aria-label={t('amount')}
+          autoFocus
+          showSoftInputOnFocus={false}
+          inputMode="none"
+          allowFontScaling={false}
+          placeholder="€0"
+          placeholderTextColor={colours.muted}
+          caretHidden
+          value={text && `€${text}`}
+          onChangeText={(typed) => onChange(typed.replaceAll('€', '').trimStart())}
+          style={[style, styles.input, { color: colours.text }]}
+        />
+        <FieldError text={isFaulty ? t(`errors:${amount.reason}`) : undefined} isCentred />
+        <Inline wraps gap={8}>
+          {children}
+        </Inline>
+      </Middle>
+
+      <Keypad
+        onDigit={addDigit}
+        onErase={() => onChange(text.slice(0, -1))}
+        extraKey={{ label: decimalMark, onPress: addDecimalMark }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { width: '100%', textAlign: 'center', outlineStyle: 'solid', outlineWidth: 0 },
+});

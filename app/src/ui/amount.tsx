@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View, type TextStyle, type ViewProps } from 'react-native';
+import { useFormat } from '../i18n/format.ts';
+import { font } from './fonts.ts';
+import { Text } from './text.tsx';
+import type { Colour } from './theme.ts';
+
+const FIGURE_WIDTH_EM = 0.62;
+const CENTS_LENGTH = '.00'.length;
+
+/** The largest bold type, up to `maxSize`, in which a figure fits on one line of the measured view. */
+export function useFittedFigure(
+  text: string,
+  maxSize: number,
+): Pick<ViewProps, 'onLayout'> & { style: TextStyle & { fontSize: number } } {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(windowWidth);
+  const fontSize = Math.min(maxSize * fontScale, width / (text.length * FIGURE_WIDTH_EM));
+
+  return {
+    // A screen that is covered measures zero.
+    onLayout: ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width),
+    style: {
+      fontFamily: font.bold,
+      fontSize,
+      lineHeight: fontSize * 1.2,
+      letterSpacing: fontSize * -0.02,
+    },
+  };
+}
+
+interface Props {
+  cents: number;
+  /** A large amount has smaller cents. */
+  size?: 'large' | 'small';
+  colour?: Colour;
+  isCentred?: boolean;
+  isSigned?: boolean;
+  testID?: string;
+}
+
+/** A prominent amount. It shrinks before it would wrap or be cut. */
+export function Amount({
+  cents,
+  size = 'large',
+  colour,
+  isCentred,
+  isSigned,
+  testID,
+}: Props): ReactNode {
+  const text = useFormat()[isSigned ? 'signedMoney' : 'money'](cents);
+  const { style, onLayout } = useFittedFigure(text, size === 'large' ? 40 : 22);
+  const centsStyle = [style, size === 'large' && { fontSize: style.fontSize * 0.6 }];
+
+  return (
+    <View testID={testID} onLayout={onLayout} style={{ alignSelf: 'stretch' }}>
+      <Text colour={colour} isCentred={isCentred} allowFontScaling={false} style={style}>
+        {text.slice(0, -CENTS_LENGTH)}
+        <Text colour={colour} allowFontScaling={false} style={centsStyle}>
+          {text.slice(-CENTS_LENGTH)}
+        </Text>
+      </Text>
+    </View>
+  );
+}

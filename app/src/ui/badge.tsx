@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gradient } from './gradient.tsx';
+import { Icon, type IconName } from './icon.tsx';
+import { Text } from './text.tsx';
+import { useColours, type GradientName, type Tone } from './theme.ts';
+
+export type BadgeFace = { icon: IconName } | { initialsOf: string };
+
+type Props = BadgeFace & { tone?: Tone; isLarge?: boolean };
+
+/** A round picture: an icon, or someone's initials. */
+export function Badge({ tone = 'accent', isLarge, ...face }: Props): ReactNode {
+  const backgroundColor = useColours()[`${tone}Ground`];
+
+  return (
+    <View aria-hidden style={[styles.badge, isLarge && styles.large, { backgroundColor }]}>
+      {'icon' in face ? (
+        <Icon name={face.icon} colour={tone} size={isLarge ? 32 : 18} />
+      ) : (
+        <Text variant={isLarge ? 'title' : 'label'} colour={tone} allowFontScaling={false}>
+          {initials(face.initialsOf)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** An icon in a pot's colour. */
+export function Tile({ gradient, icon }: { gradient: GradientName; icon: IconName }): ReactNode {
+  return (
+    <Gradient name={gradient} style={[styles.badge, styles.tile]}>
+      <Icon name={icon} colour="white" />
+    </Gradient>
+  );
+}
+
+function initials(name: string): string {
+  const [first = '', ...others] = name
+    .split(' ')
+    .flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+
+  return (first + (others.at(-1) ?? '')).toUpperCase();
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    width: 40,
+    height: 40,
+    borderRadius: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  large: { width: 76, height: 76 },
+  tile: { borderRadius: 12 },
+});

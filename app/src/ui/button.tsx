@@ -1,0 +1,124 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './icon.tsx';
+import { Tappable } from './tappable.tsx';
+import { Text } from './text.tsx';
+import { size, useColours, type Colour } from './theme.ts';
+
+const looks = {
+  primary: { ground: 'accent', ink: 'onAccent' },
+  soft: { ground: 'accentGround', ink: 'accent' },
+  plain: { ground: undefined, ink: 'accent' },
+  danger: { ground: 'dangerGround', ink: 'danger' },
+  lime: { ground: 'lime', ink: 'ink' },
+  white: { ground: 'white', ink: 'ink' },
+  glass: { ground: 'glass', ink: 'white' },
+} as const;
+
+interface Action {
+  label: string;
+  onPress: () => unknown;
+}
+
+export interface ButtonProps extends Action {
+  look?: keyof typeof looks;
+  icon?: IconName;
+  /** Shares a row with other buttons. */
+  isCompact?: boolean;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  look = 'primary',
+  icon,
+  isCompact,
+  isDisabled,
+  isBusy,
+}: ButtonProps): ReactNode {
+  const colours = useColours();
+  const { ground, ink } = looks[look];
+
+  return (
+    <Tappable
+      onPress={onPress}
+      disabled={isDisabled || isBusy}
+      aria-busy={isBusy}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        ground && { backgroundColor: colours[ground] },
+      ]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colours[ink]} />}
+      {!isBusy && icon && <Icon name={icon} colour={ink} size={18} />}
+      <Text
+        variant="strong"
+        colour={ink}
+        isCentred
+        style={[styles.label, isCompact && styles.compactLabel]}
+      >
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+interface IconButtonProps extends Action {
+  icon: IconName;
+  colour?: Colour;
+  ground?: Colour;
+}
+
+export function IconButton({ label, onPress, icon, colour, ground }: IconButtonProps): ReactNode {
+  const colours = useColours();
+
+  return (
+    <Tappable aria-label={label} onPress={onPress} style={styles.centre}>
+      <View style={[styles.centre, styles.disc, ground && { backgroundColor: colours[ground] }]}>
+        <Icon name={icon} colour={colour} size={22} />
+      </View>
+    </Tappable>
+  );
+}
+
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isActive,
+}: Action & { icon?: IconName; isActive?: boolean }): ReactNode {
+  const backgroundColor = useColours()[isActive ? 'accent' : 'surface'];
+  const ink = isActive ? 'onAccent' : 'text';
+
+  return (
+    <Tappable onPress={onPress} style={styles.chipTarget}>
+      <View style={[styles.chip, { backgroundColor }]}>
+        <Text variant="label" colour={ink} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {icon && <Icon name={icon} colour={ink} size={16} />}
+      </View>
+    </Tappable>
+  );
+}
+
+const pill = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: 28,
+} as const;
+
+const styles = StyleSheet.create({
+  button: { ...pill, gap: 8, minHeight: 54, paddingHorizontal: size.margin, paddingVertical: 8 },
+  compact: { flexGrow: 1, gap: 6, minHeight: size.touch, paddingHorizontal: size.gap },
+  label: { flexShrink: 1 },
+  compactLabel: { fontSize: 15 },
+  centre: { alignItems: 'center', justifyContent: 'center' },
+  disc: { width: 40, height: 40, borderRadius: 20 },
+  chipTarget: { justifyContent: 'center', maxWidth: '100%' },
+  chip: { ...pill, gap: 4, minHeight: 36, paddingHorizontal: 14 },
+});

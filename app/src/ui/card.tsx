@@ -1,0 +1,60 @@
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Inline, Stack } from './stack.tsx';
+import { Text } from './text.tsx';
+import { size, useColours } from './theme.ts';
+
+/** A surface with a line between its children. */
+export function Card({ children }: PropsWithChildren): ReactNode {
+  const { surface, line } = useColours();
+
+  return (
+    <View style={[styles.card, { backgroundColor: surface }]}>
+      {Children.map(Children.toArray(children), (child, index) => (
+        <View style={index > 0 && { borderTopWidth: 1, borderTopColor: line }}>{child}</View>
+      ))}
+    </View>
+  );
+}
+
+export function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+  return (
+    <Stack gap={8} style={styles.section}>
+      <Text role="heading" variant="label" colour="muted">
+        {title}
+      </Text>
+      {children}
+    </Stack>
+  );
+}
+
+/** A name and its value. A long value goes onto a line of its own. */
+export function Fact({ name, value }: { name: string; value: string }): ReactNode {
+  return (
+    <Inline wraps accessible style={styles.fact}>
+      <Text colour="muted">{name}</Text>
+      <Text variant="strong" selectable style={styles.value}>
+        {value}
+      </Text>
+    </Inline>
+  );
+}
+
+export function Paragraph({ title, text }: { title: string; text: string }): ReactNode {
+  return (
+    <Stack gap={2} style={styles.paragraph}>
+      <Text role="heading" variant="strong">
+        {title}
+      </Text>
+      <Text colour="muted">{text}</Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: size.corner, paddingHorizontal: size.inset, paddingVertical: 2 },
+  section: { marginTop: 8 },
+  fact: { justifyContent: 'space-between', rowGap: 2, paddingVertical: size.gap },
+  paragraph: { paddingVertical: size.gap },
+  value: { flexShrink: 1 },
+});

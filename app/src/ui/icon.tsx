@@ -1,0 +1,84 @@
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
+import Copy from 'lucide-react-native/icons/copy';
+import Delete from 'lucide-react-native/icons/delete';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
+import House from 'lucide-react-native/icons/house';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Landmark from 'lucide-react-native/icons/landmark';
+import List from 'lucide-react-native/icons/list';
+import Lock from 'lucide-react-native/icons/lock';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Pencil from 'lucide-react-native/icons/pencil';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import Sprout from 'lucide-react-native/icons/sprout';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserRound from 'lucide-react-native/icons/user-round';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import X from 'lucide-react-native/icons/x';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactNode } from 'react';
+import { useColours, type Colour } from './theme.ts';
+
+// Imported one by one, or the bundle takes them all.
+const icons = {
+  back: ChevronLeft,
+  next: ChevronRight,
+  expand: ChevronDown,
+  close: X,
+  add: Plus,
+  check: Check,
+  copy: Copy,
+  edit: Pencil,
+  erase: Delete,
+  trash: Trash,
+  show: Eye,
+  hide: EyeOff,
+  home: House,
+  pay: ArrowUpRight,
+  moneyIn: ArrowDownLeft,
+  move: ArrowLeftRight,
+  activity: List,
+  profile: UserRound,
+  pot: PiggyBank,
+  bank: Landmark,
+  instant: Zap,
+  interest: Sprout,
+  lock: Lock,
+  face: ScanFace,
+  fingerprint: FingerprintPattern,
+  logOut: LogOut,
+  camera: Camera,
+  document: IdCard,
+  offline: WifiOff,
+  warning: TriangleAlert,
+  waiting: Clock,
+  returned: Undo2,
+};
+
+export type IconName = keyof typeof icons;
+
+interface Props {
+  name: IconName;
+  colour?: Colour;
+  size?: number;
+}
+
+export function Icon({ name, colour = 'text', size = 20 }: Props): ReactNode {
+  const Drawing = icons[name];
+
+  return <Drawing aria-hidden color={useColours()[colour]} size={size} style={{ flexShrink: 0 }} />;
+}

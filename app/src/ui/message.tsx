@@ -1,0 +1,52 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Badge } from './badge.tsx';
+import type { IconName } from './icon.tsx';
+import { useAnnouncement } from './notice.tsx';
+import { Middle } from './stack.tsx';
+import { Text } from './text.tsx';
+import type { Tone } from './theme.ts';
+
+export interface MessageProps extends PropsWithChildren {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  text?: string;
+}
+
+/** The news that a whole screen is about, such as how a payment ended. */
+export function Headline({ icon, tone, title, text, children }: MessageProps): ReactNode {
+  useAnnouncement(title);
+
+  return (
+    <Middle aria-live="polite" style={{ paddingVertical: 24 }}>
+      <Badge icon={icon} tone={tone} isLarge />
+      <Text role="heading" variant="title" isCentred>
+        {title}
+      </Text>
+      {text ? (
+        <Text colour="muted" isCentred>
+          {text}
+        </Text>
+      ) : null}
+      {children}
+    </Middle>
+  );
+}
+
+/** Stands where content is missing: a small picture, a sentence and one action. */
+export function EmptyState({ icon, tone, title, text, children }: MessageProps): ReactNode {
+  return (
+    <Middle style={{ padding: 24 }}>
+      <Badge icon={icon} tone={tone} isLarge />
+      <Text variant="heading" isCentred>
+        {title}
+      </Text>
+      {text ? (
+        <Text colour="muted" isCentred>
+          {text}
+        </Text>
+      ) : null}
+      {children}
+    </Middle>
+  );
+}

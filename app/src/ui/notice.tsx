@@ -1,0 +1,95 @@
+import { NoAnswer, Refusal } from '@pots/contract';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { Fault } from '../i18n/error-texts.ts';
+import { Icon, type IconName } from './icon.tsx';
+import { Inline, Stack } from './stack.tsx';
+import { Tappable } from './tappable.tsx';
+import { Text } from './text.tsx';
+import { size, useColours, type Tone } from './theme.ts';
+
+/** Has a screen reader say the text whenever it appears or changes. */
+export function useAnnouncement(text: string | undefined): void {
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+}
+
+interface Props {
+  title: string;
+  text?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => unknown };
+}
+
+export function Notice({
+  title,
+  text,
+  tone = 'warning',
+  icon = 'warning',
+  action,
+}: Props): ReactNode {
+  const backgroundColor = useColours()[`${tone}Ground`];
+  useAnnouncement(title);
+
+  return (
+    <Inline role="alert" style={[styles.notice, { backgroundColor }]}>
+      <Icon name={icon} colour={tone} size={22} />
+      <Stack gap={2} fills>
+        <Text variant="strong" colour={tone}>
+          {title}
+        </Text>
+        {text ? (
+          <Text variant="caption" colour={tone}>
+            {text}
+          </Text>
+        ) : null}
+        {action && (
+          <Tappable onPress={action.onPress} style={styles.action}>
+            <Text variant="strong" colour={tone} style={styles.link}>
+              {action.label}
+            </Text>
+          </Tappable>
+        )}
+      </Stack>
+    </Inline>
+  );
+}
+
+export function faultOf(error: unknown): Fault {
+  if (error instanceof Refusal) return error.code;
+
+  return error instanceof NoAnswer ? 'no_answer' : 'unexpected';
+}
+
+/** Why a request failed, if it did. */
+export function ErrorNotice({ error, text }: { error: unknown; text?: string }): ReactNode {
+  const { t } = useTranslation('errors');
+
+  return error ? <Notice tone="danger" title={t(faultOf(error))} text={text} /> : null;
+}
+
+/** What is wrong with a field, to stand beside it. */
+export function FieldError({
+  text,
+  isCentred,
+}: {
+  text: string | undefined;
+  isCentred?: boolean;
+}): ReactNode {
+  useAnnouncement(text);
+
+  return text ? (
+    <Text role="alert" variant="label" colour="danger" isCentred={isCentred}>
+      {text}
+    </Text>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  notice: { alignItems: 'flex-start', padding: size.inset, borderRadius: size.corner },
+  action: { alignSelf: 'flex-start', justifyContent: 'center', marginBottom: -size.gap },
+  link: { textDecorationLine: 'underline' },
+});

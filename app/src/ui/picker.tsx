@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from './card.tsx';
+import { Icon } from './icon.tsx';
+import { Row, type RowProps } from './row.tsx';
+import { Sheet } from './sheet.tsx';
+import { TextField } from './text-field.tsx';
+import { Text } from './text.tsx';
+
+const SEARCHABLE_FROM = 12;
+
+export type Option<Value> = Pick<RowProps, 'title' | 'subtitle' | 'leading'> & { value: Value };
+
+interface Choice<Value> {
+  title: string;
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Draws a control, and the sheet of options that it opens. */
+export function Picker<Value>({
+  children,
+  ...choice
+}: Choice<Value> & { children: (open: () => void) => ReactNode }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      {children(() => setIsOpen(true))}
+      {isOpen && <OptionSheet {...choice} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+function OptionSheet<Value>({
+  title,
+  options,
+  value: chosen,
+  onChange,
+  onClose,
+}: Choice<Value> & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+
+  const isSearchable = options.length >= SEARCHABLE_FROM;
+  const matches = options.filter((option) => plain(option.title).includes(plain(search)));
+
+  return (
+    <Sheet title={title} onClose={onClose} isTall={isSearchable}>
+      {isSearchable && (
+        <TextField
+          label={t('search')}
+          value={search}
+          onChangeText={setSearch}
+          autoCorrect={false}
+        />
+      )}
+
+      {matches.length === 0 ? (
+        <Text colour="muted" isCentred>
+          {t('nothingFound')}
+        </Text>
+      ) : (
+        <Card>
+          {matches.map(({ value, ...row }) => (
+            <Row
+              key={String(value)}
+              {...row}
+              role="radio"
+              aria-checked={value === chosen}
+              trailing={value === chosen && <Icon name="check" colour="accent" />}
+              onPress={() => {
+                onClose();
+                onChange(value);
+              }}
+            />
+          ))}
+        </Card>
+      )}
+    </Sheet>
+  );
+}
+
+/** Without case and accents. */
+function plain(text: string): string {
+  return text.trim().toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
+}

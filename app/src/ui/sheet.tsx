@@ -1,0 +1,74 @@
+import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { IconButton } from './button.tsx';
+import { Bar, useEdges } from './screen.tsx';
+import { size, useColours } from './theme.ts';
+
+/** True behind the lock screen. A sheet is a window of its own, which would stay on top of it. */
+export const IsCoveredContext = createContext(false);
+
+interface Props extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  /** Keeps its height while its content changes. */
+  isTall?: boolean;
+}
+
+export function Sheet({ title, onClose, isTall, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { canvas, line } = useColours();
+  const { top, bottom } = useEdges();
+
+  if (use(IsCoveredContext)) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: top + size.gap }]}
+      >
+        <View
+          style={[
+            styles.sheet,
+            isTall && styles.tall,
+            { backgroundColor: canvas, borderColor: line },
+          ]}
+        >
+          <Bar
+            title={title}
+            trailing={<IconButton icon="close" label={t('close')} onPress={onClose} />}
+          />
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: bottom }]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: 'rgba(0, 0, 0, 0.55)' },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    paddingTop: 8,
+    borderTopWidth: 1,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+  },
+  tall: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: size.gap, paddingHorizontal: size.margin, paddingTop: 4 },
+});

@@ -1,0 +1,32 @@
+import { createContext, use, type ReactNode } from 'react';
+import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+import { size } from './theme.ts';
+
+/** Hears of every press, also by a screen reader or a keyboard, which make no touch. */
+export const OnTapContext = createContext(() => {});
+
+type Props = Omit<PressableProps, 'style' | 'onPress'> &
+  Pick<ViewProps, 'style'> & { onPress: () => unknown };
+
+/** Large enough for a thumb, and it shows when it is pressed or disabled. */
+export function Tappable({ style, disabled, onPress, ...props }: Props): ReactNode {
+  const onTap = use(OnTapContext);
+
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={() => {
+        onTap();
+        onPress();
+      }}
+      style={({ pressed }) => [
+        { minHeight: size.touch, minWidth: size.touch },
+        pressed && { opacity: 0.7 },
+        disabled && { opacity: 0.45 },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

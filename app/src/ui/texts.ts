@@ -1,0 +1,41 @@
+import type { Translation } from '../i18n/translation.ts';
+
+export const en = {
+  back: 'Back',
+  close: 'Close',
+  continue: 'Continue',
+  done: 'Done',
+  loading: 'Loading',
+  tryAgain: 'Try again',
+  erase: 'Erase',
+  amount: 'Amount',
+  search: 'Search',
+  nothingFound: 'Nothing matches your search',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  step: 'Step {{step}} of {{steps}}',
+  offlineSince: "You're offline · last updated {{when}}",
+  crashTitle: 'Something went wrong',
+  crashText: 'This is a fault in the app. Your money is not affected.',
+  tabs: { Home: 'Home', Pay: 'Pay', Activity: 'Activity', Profile: 'Profile' },
+} as const;
+
+export const nl: Translation<typeof en> = {
+  back: 'Terug',
+  close: 'Sluiten',
+  continue: 'Verder',
+  done: 'Klaar',
+  loading: 'Bezig met laden',
+  tryAgain: 'Probeer opnieuw',
+  erase: 'Wissen',
+  amount: 'Bedrag',
+  search: 'Zoeken',
+  nothingFound: 'Niets gevonden',
+  showPassword: 'Toon wachtwoord',
+  hidePassword: 'Verberg wachtwoord',
+  step: 'Stap {{step}} van {{steps}}',
+  offlineSince: 'Je bent offline · laatst bijgewerkt {{when}}',
+  crashTitle: 'Er ging iets mis',
+  crashText: 'Dit is een fout in de app. Met je geld is niets gebeurd.',
+  tabs: { Home: 'Start', Pay: 'Betalen', Activity: 'Activiteit', Profile: 'Profiel' },
+};

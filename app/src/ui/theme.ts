@@ -1,0 +1,68 @@
+import type { PotColour } from '@pots/contract';
+import { useColorScheme } from 'react-native';
+
+const onGradients = {
+  white: '#FFFFFF',
+  glass: 'rgba(255, 255, 255, 0.14)',
+  track: 'rgba(255, 255, 255, 0.28)',
+  lime: '#D4F56E',
+  ink: '#14201C',
+};
+
+const light = {
+  ...onGradients,
+  canvas: '#F5F4EF',
+  surface: '#FFFFFF',
+  line: '#E4E3DC',
+  outline: '#7D8983',
+  text: '#14201C',
+  muted: '#56635D',
+  accent: '#0B5D46',
+  accentGround: '#E3F1EA',
+  onAccent: '#FFFFFF',
+  warning: '#8A5300',
+  warningGround: '#FDF0D5',
+  danger: '#B42318',
+  dangerGround: '#FDE7E4',
+};
+
+export type Colour = keyof typeof light;
+export type Colours = Record<Colour, string>;
+export type Tone = 'accent' | 'warning' | 'danger';
+
+const dark: Colours = {
+  ...onGradients,
+  canvas: '#0E1412',
+  surface: '#1A2320',
+  line: '#2A3531',
+  outline: '#6F7F77',
+  text: '#EEF3F0',
+  muted: '#A3B1AA',
+  accent: '#6FDDB4',
+  accentGround: '#17352B',
+  onAccent: '#0E1412',
+  warning: '#F5C46B',
+  warningGround: '#3A2D12',
+  danger: '#FF9B8F',
+  dangerGround: '#3D1D19',
+};
+
+export function useColours(): Colours {
+  return useColorScheme() === 'dark' ? dark : light;
+}
+
+export type GradientName = PotColour | 'brand';
+
+export const gradients: Record<GradientName, readonly [string, string]> = {
+  brand: ['#093B30', '#116B52'],
+  forest: ['#0F6B50', '#0A4A39'],
+  ocean: ['#1D63C9', '#16449A'],
+  plum: ['#7A3FC4', '#55289A'],
+  berry: ['#C2255C', '#8F1846'],
+  coral: ['#C2410C', '#96300A'],
+  amber: ['#946000', '#6E4700'],
+  teal: ['#0B7285', '#07525F'],
+  slate: ['#4A5568', '#2D3748'],
+};
+
+export const size = { margin: 20, gap: 12, inset: 16, corner: 20, touch: 48 };

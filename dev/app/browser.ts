@@ -1,0 +1,51 @@
+import type { Biometrics, Device, KeyValueStore } from '@pots/app/src/device/device.ts';
+import { CameraWithSpecimen } from './camera-with-specimen.tsx';
+import { openBrowserSheet, openSystemDialog } from './system-dialogs.ts';
+
+function localStore(prefix: string): KeyValueStore {
+  return {
+    getItem: async (key) => localStorage.getItem(prefix + key),
+    setItem: async (key, value) => localStorage.setItem(prefix + key, value),
+    removeItem: async (key) => localStorage.removeItem(prefix + key),
+  };
+}
+
+const guarded = localStore('biometrics.');
+
+const biometrics: Biometrics = {
+  kind: async () => 'fingerprint',
+  save: (secret) => guarded.setItem('key', secret),
+  remove: () => guarded.removeItem('key'),
+
+  async read(prompt) {
+    const answer = await openSystemDialog(`${prompt}. A phone would show its sensor here.`, [
+      'Touch the sensor',
+      'Cancel',
+    ]);
+    if (answer !== 'Touch the sensor') throw new Error('The prompt was dismissed');
+
+    return guarded.getItem('key');
+  },
+};
+
+/** Stands in for a phone. Its "keychain" is plain local storage, so it is for development only. */
+export const browser: Device = {
+  storage: localStore('storage.'),
+  keychain: localStore('keychain.'),
+  biometrics,
+
+  Camera: CameraWithSpecimen,
+  // Here a photo is a data address, so there is no file to delete.
+  readPhoto: async (uri) => (await fetch(uri)).bytes(),
+  deletePhoto() {},
+
+  openSettings() {
+    void openSystemDialog(
+      'A phone would open its settings. Here, allow the camera in the address bar.',
+      ['OK'],
+    );
+  },
+  openCheckout: openBrowserSheet,
+  hideInAppSwitcher() {},
+  buzz() {},
+};

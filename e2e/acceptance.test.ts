@@ -1,0 +1,112 @@
+import { becomeOperator } from './support/back-office.ts';
+import { expect, test } from './support/fixtures.ts';
+import { openSandbox } from './support/sandbox.ts';
+
+test('1. New user completes onboarding', async ({ page, bank }) => {
+  const { app } = await openSandbox(page, bank);
+  await app.apply({ email: 'zoe@example.com', password: 'correct horse battery' });
+
+  const office = await becomeOperator(page, bank);
+  await office.getByRole('link', { name: "Zoë van 't Hoff" }).click();
+  await expect(office.getByText('1 February 1990')).toBeVisible();
+  await expect(office.getByAltText('Selfie')).toHaveJSProperty('naturalWidth', 600);
+  await office.getByRole('button', { name: 'Approve' }).click();
+
+  await app.tap('Set passcode');
+  await app.setPasscode();
+
+  await expect(app.total()).toHaveText('€0.00');
+  await expect(app.pot('')).toHaveText(['Main€0.00']);
+  await expect(app.text('0.25%')).toBeVisible();
+});
+
+test('2. Create a pot', async ({ app, anna }) => {
+  await app.enterAs(anna);
+
+  await app.tap('Create your first pot');
+  await app.fill({ Name: 'Holiday', 'Target (optional)': '800' });
+  await app.tap('Create pot');
+
+  await expect(app.pot('Holiday')).toHaveText('Holiday€0.000% of €800');
+});
+
+test('3. Top up through iDEAL', async ({ app, anna }) => {
+  await app.enterAs(anna);
+
+  await app.startTopup('100');
+  await app.endCheckout('Pay');
+  await expect(app.heading('Money added')).toBeVisible();
+  await app.tap('Done');
+
+  await expect(app.pot('Main')).toContainText('€100.00');
+  await app.pot('Main').click();
+  await app.row('Top-up').click();
+  await expect(app.text('Booked')).toBeVisible();
+  expect(await anna.transactions()).toMatchObject([{ type: 'ideal_topup', state: 'booked' }]);
+});
+
+test('4. Move money between pots', async ({ app, bank, anna }) => {
+  await bank.fillPots(anna, { Main: 100_00, Holiday: 0 });
+  await app.enterAs(anna);
+
+  await app.pot('Holiday').click();
+  await app.tap('Move money', '3', '0', 'Move €30.00');
+  await expect(app.row('Moved')).toHaveText('From MainMoved+€30.00');
+  await app.tap('Back');
+
+  await expect(app.pot('')).toHaveText(['Main€70.00', 'Holiday€30.00']);
+  await expect(app.total()).toHaveText('€100.00');
+});
+
+test('5. Reject an overdraft', async ({ app, bank, anna }) => {
+  await bank.fillPots(anna, { Main: 70_00, Holiday: 30_00 });
+  await app.enterAs(anna);
+
+  await app.pot('Holiday').click();
+  await app.tap('Pay');
+  await app.fillTransfer('50');
+
+  await expect(app.alert('Not enough money in this pot')).toBeVisible();
+  await expect(app.button('Continue')).toBeDisabled();
+  expect(await anna.transactions({ type: 'transfer_out' })).toEqual([]);
+
+  await app.choose('From Holiday', 'Main');
+  await expect(app.button('Continue')).toBeEnabled();
+});
+
+test('6. Reject an invalid IBAN', async ({ app, bank, anna }) => {
+  await bank.fillPots(anna, { Main: 100_00 });
+  await app.enterAs(anna);
+
+  await app.openTab('Pay');
+  await app.row('To any IBAN').click();
+  await app.fillTransfer('10', 'NL92ABNA0417164300');
+
+  await expect(app.alert('This IBAN has a typo')).toBeVisible();
+  await expect(app.button('Continue')).toBeDisabled();
+
+  await app.fill({ IBAN: 'nl91 abna 0417 1643 00' });
+  await expect(app.button('Continue')).toBeEnabled();
+});
+
+test('12. Duplicate submission', async ({ page, app, bank, anna }) => {
+  await bank.fillPots(anna, { Main: 100_00 });
+  await app.enterAs(anna);
+
+  const answeredIds: string[] = [];
+  await page.route('**/transfers', async (route) => {
+    const replies = [await route.fetch(), await route.fetch()];
+    for (const reply of replies) answeredIds.push((await reply.json()).transaction.id);
+    await route.fulfill({ response: replies[1] });
+  });
+
+  await app.startTransfer('10');
+  await app.typeDigits();
+  await app.tap('Done');
+  await expect(app.total()).toHaveText('€90.00');
+
+  await app.openTab('Activity');
+  await expect(app.row('Woning Verhuur')).toHaveCount(1);
+  const [transfer] = await anna.transactions();
+  expect(answeredIds).toEqual([transfer!.id, transfer!.id]);
+});

@@ -1,0 +1,102 @@
+import { expect, test } from './support/fixtures.ts';
+import { storedOn } from './support/phone.ts';
+
+test('going back or closing the app loses nothing that was typed, but the password', async ({
+  page,
+  app,
+}) => {
+  const credentials = { email: 'zoe@example.com', password: 'correct horse battery' };
+  await app.tap('Open account');
+  await app.submitCredentials(credentials);
+  await expect(app.field('Code')).toBeVisible();
+  expect(JSON.stringify(await storedOn(page))).not.toContain(credentials.password);
+
+  await page.reload();
+  await app.typeMailedCode(credentials.email);
+  await app.fill({ 'First name': 'Zo' });
+
+  await page.reload();
+  await expect(app.field('First name')).toHaveValue('Zo');
+  await app.fillDetails();
+  await app.tap('Continue');
+  await app.row('I pay tax in').click();
+  await app.fill({ Search: 'curacao' });
+  await app.sheet().getByRole('radio', { name: 'Curaçao' }).click();
+
+  await page.reload();
+  await expect(app.row('I pay tax in')).toContainText('Curaçao');
+  await app.tap('Back');
+  await expect(app.field('Last name')).toHaveValue("van 't Hoff");
+});
+
+test('each faulty detail gets its own message', async ({ app, bank }) => {
+  await app.logIn(await bank.registeredCustomer());
+
+  await app.fillDetails();
+  await app.fill({
+    'First name': ' ',
+    'Date of birth': '1-2-2020',
+    Postcode: '10115',
+    'Phone number': '+1 213 373 4253',
+  });
+  await app.tap('Continue');
+
+  await expect(app.alert('')).toHaveText([
+    'Fill this in',
+    'You must be 18 or older',
+    /not a postcode/u,
+    'Use a Dutch or other EU number',
+  ]);
+
+  await app.choose('Country', 'Germany');
+  await expect(app.alert('not a postcode')).toBeHidden();
+});
+
+test('the camera takes both photos, and a photo can be retaken', async ({ app, bank, context }) => {
+  const zoe = await bank.registeredCustomer();
+  await context.grantPermissions(['camera']);
+  await app.logIn(zoe);
+  await app.fillDetailsAndResidency();
+
+  await app.tap('Photograph your ID', 'Take photo', 'Retake', 'Take photo', 'Use this photo');
+  await app.tap('Take a selfie', 'Take photo', 'Use this photo');
+
+  await expect(app.row('Done. Tap to retake')).toHaveCount(2);
+  expect((await zoe.api.profile()).uploadedPhotos).toEqual(['document', 'selfie']);
+});
+
+test('a denied camera is explained, with a shortcut to the settings', async ({
+  app,
+  bank,
+  context,
+}) => {
+  await context.grantPermissions([]);
+  await app.logIn(await bank.registeredCustomer());
+  await app.fillDetailsAndResidency();
+
+  await app.tap('Photograph your ID');
+  await expect(app.text('Pots may not use the camera')).toBeVisible();
+  await app.tap('Open settings');
+
+  await expect(app.text('A phone would open its settings')).toBeVisible();
+});
+
+test('a rejection shows its reason and allows one more try', async ({ app, bank }) => {
+  const operator = await bank.signedInOperator();
+  const anna = await bank.registeredCustomer();
+  await anna.submitIdentity();
+  await app.logIn(anna);
+  await expect(app.heading('We are checking your details')).toBeVisible();
+
+  await operator.reject(anna, 'The photo is blurred');
+  await expect(app.alert('The photo is blurred')).toBeVisible();
+  await app.tap('Try once more');
+  await expect(app.field('Date of birth')).toHaveValue('01-02-1990');
+  await app.fillDetailsAndResidency();
+  await app.addSpecimenPhotos();
+  await app.acceptTermsAndSubmit();
+
+  await operator.reject(anna, 'The document has expired');
+  await expect(app.alert('The document has expired')).toBeVisible();
+  await expect(app.button('Try once more')).toBeHidden();
+});

@@ -1,0 +1,121 @@
+import { PASSCODE } from './support/app.ts';
+import { expect, test } from './support/fixtures.ts';
+import { setAppState, storedOn } from './support/phone.ts';
+
+test('a passcode is typed twice, and is neither sent nor stored', async ({ page, app, anna }) => {
+  const sent: (string | null)[] = [];
+  page.on('request', (request) => sent.push(request.postData()));
+  await app.logIn(anna);
+
+  await app.typeDigits('11111');
+  await expect(app.heading('Repeat your passcode')).toBeVisible();
+  await app.typeDigits('22222');
+  await expect(app.alert('Those two differed')).toBeVisible();
+  await app.setPasscode();
+
+  expect(JSON.stringify([sent, await storedOn(page)])).not.toMatch(
+    new RegExp(`\\b${PASSCODE}\\b`, 'u'),
+  );
+});
+
+test('a cold start is locked, with nothing behind the lock, and a keyboard unlocks it', async ({
+  page,
+  app,
+  anna,
+}) => {
+  await app.enterAs(anna);
+
+  await page.reload();
+  await expect(app.heading('Enter your passcode')).toBeVisible();
+  await expect(app.total()).toHaveCount(0);
+
+  await page.keyboard.type(PASSCODE);
+  await expect(app.pot('Main')).toBeVisible();
+});
+
+test('five wrong passcodes, across a payment and a restart, force a full log-in', async ({
+  page,
+  app,
+  bank,
+  anna,
+}) => {
+  await bank.fillPots(anna, { Main: 100_00 });
+  await app.enterAs(anna);
+
+  await app.startTransfer('10');
+  for (const warning of ['4 tries left', '3 tries left', '2 tries left', 'One more']) {
+    await app.typeDigits('00000');
+    await expect(app.alert(warning)).toBeVisible();
+  }
+  await page.reload();
+  await app.typeDigits('00000');
+
+  await expect(app.alert('That was five wrong passcodes')).toBeVisible();
+  expect(await storedOn(page)).toEqual({ 'storage.installed': 'yes' });
+  expect(await anna.balances()).toEqual({ Main: 100_00 });
+});
+
+test('five minutes in the background or without a touch lock the app, and keep its form', async ({
+  page,
+  app,
+  anna,
+}) => {
+  await app.enterAs(anna);
+  await page.clock.install();
+  await page.reload();
+  await app.typeDigits();
+  await app.tap('New pot');
+  await app.fill({ Name: 'Holiday' });
+
+  async function leaveFor(duration: string) {
+    await setAppState(page, 'background');
+    await page.clock.fastForward(duration);
+    await setAppState(page, 'active');
+  }
+
+  for (const colour of ['Pink', 'Teal']) {
+    await leaveFor('03:00');
+    await page.getByRole('radio', { name: colour }).click();
+  }
+
+  await leaveFor('05:00');
+  await expect(app.heading('Enter your passcode')).toBeVisible();
+  await expect(app.field('Name')).toHaveCount(0);
+  await app.typeDigits();
+  await expect(app.field('Name')).toHaveValue('Holiday');
+
+  await page.clock.fastForward('05:01');
+  await expect(app.heading('Enter your passcode')).toBeVisible();
+});
+
+test('biometrics unlock and confirm, and the passcode takes over when they change', async ({
+  page,
+  app,
+  bank,
+  anna,
+}) => {
+  await bank.fillPots(anna, { Main: 100_00 });
+  await app.enterAs(anna, { withBiometrics: true });
+
+  await page.reload();
+  await app.tap('Cancel', 'Use fingerprint', 'Touch the sensor');
+  await app.startTransfer('10');
+  await app.tap('Touch the sensor');
+  await expect(app.heading('Payment booked')).toBeVisible();
+
+  await page.evaluate(() => localStorage.removeItem('biometrics.key'));
+  await page.reload();
+  await app.tap('Touch the sensor');
+  await expect(app.alert('The biometrics on this phone have changed')).toBeVisible();
+  await app.typeDigits();
+  await expect(app.total()).toHaveText('€90.00');
+});
+
+test('Forgot passcode leads to a full log-in', async ({ page, app, anna }) => {
+  await app.enterAs(anna);
+  await page.reload();
+
+  await app.tap('Forgot passcode', 'Log in again');
+
+  await expect(app.alert('Log in to choose a new passcode')).toBeVisible();
+});

@@ -1,0 +1,38 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  ['chromium', 'chromium-browser', 'google-chrome']
+    .map((name) => which.sync(name, { nothrow: true }))
+    .find(Boolean);
+if (!executablePath) throw new Error('Put Chromium on PATH, or set CHROMIUM_PATH.');
+
+export default defineConfig({
+  globalSetup: './support/serve-app.ts',
+  fullyParallel: true,
+  workers: 3,
+  forbidOnly: true,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    // Far from Amsterdam, so that code which leans on the phone's zone fails.
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath,
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-sync',
+        '--disable-quic',
+        '--no-first-run',
+        '--use-fake-device-for-media-stream',
+      ],
+    },
+  },
+});

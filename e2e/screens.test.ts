@@ -1,0 +1,210 @@
+import type { Locator } from '@playwright/test';
+import { namespaces } from '@pots/app/src/i18n/resources.ts';
+import type { TestBank } from '@pots/dev-server/test-bank.ts';
+import { landlord } from '@pots/dev-server/testing/samples.ts';
+import type { TestCustomer } from '@pots/dev-server/testing/test-customer.ts';
+import { becomeOperator } from './support/back-office.ts';
+import { test } from './support/fixtures.ts';
+import { inspect } from './support/inspect.ts';
+import { openSandbox } from './support/sandbox.ts';
+
+// The second is the hard case: a narrow phone, longer words, a long name and a large balance.
+const LOOKS = [
+  {
+    language: 'en',
+    colorScheme: 'light',
+    width: 390,
+    height: 844,
+    holiday: 'Holiday',
+    salaryCents: 7104_80,
+  },
+  {
+    language: 'nl',
+    colorScheme: 'dark',
+    width: 320,
+    height: 640,
+    holiday: 'Wereldreis met de hele familie',
+    salaryCents: 2_000_850_00,
+  },
+] as const;
+
+async function liveALittle(bank: TestBank, anna: TestCustomer, look: (typeof LOOKS)[number]) {
+  const main = await anna.mainPot();
+  await bank.payIn(anna, { amountCents: look.salaryCents, description: 'Salary' });
+
+  for (const [amountCents, settings] of [
+    [84_20, { name: 'Groceries', colour: 'coral' }],
+    [240_00, { name: look.holiday, colour: 'ocean', targetCents: 800_00 }],
+    [4500_00, { name: 'Rainy day', colour: 'plum', targetCents: 6000_00 }],
+  ] as const) {
+    const pot = await anna.createPot(settings);
+    await anna.move({ fromPotId: main.id, toPotId: pot.id, amountCents });
+  }
+
+  await anna.transfer({ ...landlord, potId: main.id, amountCents: 850_00, description: 'Rent' });
+  await anna.transfer({
+    payeeName: 'Bakkerij Jansen',
+    iban: 'NL82POTS9285523916',
+    potId: main.id,
+    amountCents: 4_40,
+  });
+  await bank.finishDueWork();
+}
+
+for (const look of LOOKS) {
+  const { language, colorScheme, width, height } = look;
+  const texts = <Name extends keyof typeof namespaces>(
+    name: Name,
+  ): (typeof namespaces)[Name]['nl'] => namespaces[name][language];
+  const [ui, auth, onboarding, passcode] = [
+    texts('ui'),
+    texts('auth'),
+    texts('onboarding'),
+    texts('passcode'),
+  ];
+  const [pots, payments, transfers, topups] = [
+    texts('pots'),
+    texts('payments'),
+    texts('transfers'),
+    texts('topups'),
+  ];
+  const see = (name: string, sign: Locator) => inspect(`${language}/${name}`, sign);
+
+  test.describe(`in ${language}, ${colorScheme}, ${width} wide`, () => {
+    test.use({
+      locale: language,
+      colorScheme,
+      viewport: { width, height },
+      permissions: ['camera'],
+    });
+
+    test('opening an account is accessible', async ({ page, app, bank }) => {
+      const zoe = { email: 'zoe@example.com', password: 'correct horse battery' };
+      const { fields, photos, terms, status } = onboarding;
+
+      await see('welcome', app.button(auth.openAccount));
+      await app.tap(auth.openAccount, ui.continue);
+      await see('register', app.alert(''));
+      await app.submitCredentials(zoe);
+      await see('code', app.field('Code'));
+      await app.typeMailedCode(zoe.email);
+
+      await app.fillDetails(fields);
+      await see('details', app.field(fields.phone));
+      await app.tap(ui.continue);
+      await see('residency', app.row(fields.taxCountry));
+      await app.row(fields.taxCountry).click();
+      await see('countries', app.field(ui.search));
+      await app.tap(ui.close, ui.continue);
+
+      await see('photos', app.button(photos.document.action));
+      await app.tap(photos.document.action);
+      await see('camera', app.button(photos.take));
+      await app.tap('Use a specimen photo');
+      await see('photo-check', app.button(photos.use));
+      await app.tap(photos.use, photos.selfie.action, photos.take, photos.use, ui.continue);
+
+      await page.getByRole('checkbox').click();
+      await see('terms', app.button(terms.submit));
+      await app.tap(terms.submit);
+      await see('pending', app.heading(status.pendingTitle));
+      await (await bank.signedInOperator()).reject(zoe, 'The photo of your ID is blurred');
+      await see('rejected', app.heading(status.rejectedTitle));
+    });
+
+    test('saving is accessible', async ({ page, context, app, bank, anna }) => {
+      await app.logIn(anna);
+      await see('set-passcode', app.heading(passcode.pad.choose));
+      await app.setPasscode();
+      await see('home-empty', app.button(pots.home.firstPot));
+      await app.openTab(ui.tabs.Activity);
+      await see('activity-empty', app.button(topups.addMoney));
+
+      await liveALittle(bank, anna, look);
+      await page.reload();
+      await app.typeDigits('00000');
+      await see('unlock', app.alert(''));
+      await app.typeDigits();
+      await see('home', app.pot(look.holiday));
+
+      await app.pot(look.holiday).click();
+      await see('pot', app.row('Main'));
+      await app.tap(pots.move.title, '3', '0');
+      await see('move', app.row('270'));
+      await app.row('270').click();
+      await see('pot-picker', app.sheet());
+      await app.tap(ui.close, ui.close, pots.editPot);
+      await see('edit-pot', app.button(pots.form.save));
+      await app.tap(pots.delete.action);
+      await see('delete-pot', app.sheet());
+      await app.tap(ui.close, ui.close, ui.back);
+
+      await context.setOffline(true);
+      await see('home-offline', page.getByRole('status'));
+    });
+
+    test('paying is accessible', async ({ app, bank, anna }) => {
+      await liveALittle(bank, anna, look);
+      await app.enterAs(anna);
+
+      await app.openTab(ui.tabs.Activity);
+      await see('activity', app.row('Bakkerij'));
+      await app.row('Bakkerij').click();
+      await see('transaction', app.alert(''));
+      await app.tap(ui.back);
+      await app.openTab(ui.tabs.Profile);
+      await see('profile', app.text(anna.email));
+      await app.openTab(ui.tabs.Pay);
+      await see('pay', app.row(payments.transfer.text));
+
+      await app.row(payments.transfer.text).click();
+      await app.fill({
+        [ui.amount]: '850',
+        [transfers.payeeName]: landlord.payeeName,
+        IBAN: landlord.iban,
+        [transfers.optionalDescription]: 'Rent January',
+      });
+      await see('transfer', app.field('IBAN'));
+      await app.tap(ui.continue);
+      await see('review', app.heading(transfers.review));
+      await app.tap(/850/u, '2');
+      await see('confirm', app.sheet());
+      await app.tap(ui.erase);
+      await app.typeDigits();
+      await see('result', app.heading(payments.booked.title));
+      await app.tap(ui.done);
+
+      await app.row(payments.addMoney).click();
+      await see('add-money', app.button(topups.copy));
+      await app.row(topups.ideal.text).click();
+      await app.tap(/^€\s?100$/u);
+      await see('topup', app.row('→'));
+      await app.tap(/100[.,]00$/u);
+      await see('checkout', app.checkout().getByRole('heading'));
+      await app.tap('Close browser');
+      await see('topup-waiting', app.button(topups.backToCheckout));
+    });
+  });
+}
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test.describe(colorScheme, () => {
+    test.use({ colorScheme, viewport: { width: 1280, height: 900 } });
+
+    test('the sandbox and the back office are accessible', async ({ page, bank, anna }) => {
+      const see = (name: string, sign: Locator) => inspect(`desktop-${colorScheme}/${name}`, sign);
+      await liveALittle(bank, anna, LOOKS[0]);
+
+      const { app } = await openSandbox(page, bank);
+      await see('sandbox', app.button('Open account'));
+      await app.apply({ email: 'zoe@example.com', password: 'correct horse battery' });
+
+      const office = await becomeOperator(page, bank);
+      await see('identity-queue', office.getByRole('table'));
+      await office.getByRole('link', { name: 'Zoë' }).click();
+      await see('identity-case', office.getByAltText('Selfie'));
+      await office.getByRole('button', { name: 'Sign out' }).click();
+      await see('sign-in', office.getByLabel('Password'));
+    });
+  });
+}

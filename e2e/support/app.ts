@@ -1,0 +1,145 @@
+import { expect, type FrameLocator, type Page } from '@playwright/test';
+import * as onboarding from '@pots/app/src/features/onboarding/texts.ts';
+import type { TestBank } from '@pots/dev-server/test-bank.ts';
+import { landlord } from '@pots/dev-server/testing/samples.ts';
+import type { Credentials } from '@pots/dev-server/testing/test-customer.ts';
+
+export const PASSCODE = '24680';
+
+type Name = string | RegExp;
+
+/** The app, as a customer sees and works it. Steps that all tests share know both languages. */
+export class App {
+  constructor(
+    readonly screen: Page | FrameLocator,
+    readonly bank: TestBank,
+  ) {}
+
+  button = (name: Name) => this.screen.getByRole('button', { name, exact: true });
+  field = (name: Name) => this.screen.getByRole('textbox', { name, exact: true });
+  heading = (name: Name) => this.screen.getByRole('heading', { name, exact: true });
+  alert = (text: Name) => this.screen.getByRole('alert').filter({ hasText: text });
+  row = (text: Name) => this.screen.getByRole('button').filter({ hasText: text });
+  pot = (name: string) => this.row(name).and(this.screen.getByTestId('pot'));
+  total = () => this.screen.getByTestId('total');
+  checkout = () => this.screen.frameLocator('[title="Browser"]');
+  sheet = () => this.screen.getByRole('dialog');
+
+  /** Text on the screen in front. Other tabs, and screens further back, are hidden from it. */
+  text = (text: Name) =>
+    this.screen.getByText(text).and(this.screen.locator(':not([aria-hidden="true"] *)'));
+
+  async tap(...names: Name[]) {
+    for (const name of names) await this.button(name).last().click();
+  }
+
+  async fill(values: Record<string, string>) {
+    for (const [name, value] of Object.entries(values)) await this.field(name).fill(value);
+  }
+
+  async openTab(name: string) {
+    await this.screen.getByRole('tab', { name }).click();
+  }
+
+  async choose(control: Name, option: Name) {
+    await this.row(control).click();
+    await this.sheet().getByRole('radio', { name: option }).click();
+  }
+
+  async typeDigits(digits: string = PASSCODE) {
+    await this.tap(...digits.split(''));
+  }
+
+  async typeMailedCode(email: string) {
+    await expect(this.field('Code')).toBeVisible();
+    await this.field('Code').fill(this.bank.mailbox.codeFor(email));
+  }
+
+  async submitCredentials({ email, password }: Credentials) {
+    await this.field(/^E-mail ?add?ress?$/u).fill(email);
+    await this.field(/^(Password|Wachtwoord)$/u).fill(password);
+    await this.field(/^(Password|Wachtwoord)$/u).press('Enter');
+  }
+
+  async logIn(customer: Credentials) {
+    await this.tap(/^(Log in|Inloggen)$/u);
+    await this.submitCredentials(customer);
+    await this.typeMailedCode(customer.email);
+  }
+
+  async setPasscode({ withBiometrics = false } = {}) {
+    await this.typeDigits();
+    await expect(this.heading(/^(Repeat|Herhaal)/u)).toBeVisible();
+    await this.typeDigits();
+    await this.tap(withBiometrics ? 'Use fingerprint' : /^(Not now|Nu niet)$/u);
+    await expect(this.total()).toBeVisible();
+  }
+
+  /** From Welcome to Home. */
+  async enterAs(customer: Credentials, options?: { withBiometrics: boolean }) {
+    await this.logIn(customer);
+    await this.setPasscode(options);
+  }
+
+  async fillDetails(labels: typeof onboarding.nl.fields = onboarding.en.fields) {
+    await this.fill({
+      [labels.firstName]: 'Zoë',
+      [labels.lastName]: "van 't Hoff",
+      [labels.birthDate]: '1-2-1990',
+      [labels.street]: 'Voorbeeldstraat 1',
+      [labels.postcode]: '1234ab',
+      [labels.city]: 'Utrecht',
+      [labels.phone]: '06-12345678',
+    });
+  }
+
+  async fillDetailsAndResidency() {
+    await this.fillDetails();
+    await this.tap('Continue');
+    await expect(this.heading('Residency and tax')).toBeVisible();
+    await this.tap('Continue');
+  }
+
+  async addSpecimenPhotos() {
+    await this.tap('Photograph your ID', 'Use a specimen photo', 'Use this photo');
+    await this.tap('Take a selfie', 'Use a specimen photo', 'Use this photo', 'Continue');
+  }
+
+  async acceptTermsAndSubmit() {
+    await this.screen.getByRole('checkbox', { name: 'I accept these terms' }).click();
+    await this.tap('Submit application');
+    await expect(this.heading('We are checking your details')).toBeVisible();
+  }
+
+  /** The whole wizard, from Welcome. */
+  async apply(credentials: Credentials) {
+    await this.tap('Open account');
+    await this.submitCredentials(credentials);
+    await this.typeMailedCode(credentials.email);
+    await this.fillDetailsAndResidency();
+    await this.addSpecimenPhotos();
+    await this.acceptTermsAndSubmit();
+  }
+
+  async startTopup(amount: string) {
+    await this.tap('Add money');
+    await this.row('Top up with iDEAL').click();
+    await this.field('Amount').fill(amount);
+    await this.tap(/^Top up €/u);
+  }
+
+  async endCheckout(choice: string) {
+    await this.checkout().getByRole('button', { name: choice }).click();
+  }
+
+  async fillTransfer(amount: string, iban: string = landlord.iban) {
+    await this.fill({ Amount: amount, 'Name of the payee': landlord.payeeName, IBAN: iban });
+  }
+
+  /** From Home or a pot, up to where the passcode is asked. */
+  async startTransfer(amount: string) {
+    await this.tap('Pay');
+    await this.fillTransfer(amount);
+    await this.tap('Continue', /^Pay €/u);
+  }
+}

@@ -1,0 +1,14 @@
+import type { Page } from '@playwright/test';
+import type { TestBank } from '@pots/dev-server/test-bank.ts';
+import { App } from './app.ts';
+
+/** Opens the sandbox on a desktop screen, and returns the app in its phone frame. */
+export async function openSandbox(page: Page, bank: TestBank) {
+  await page.setViewportSize({ width: 1400, height: 980 });
+  await page.goto(bank.sandboxUrl);
+
+  return {
+    app: new App(page.frameLocator('[title="The Pots app"]'), bank),
+    panel: (name: string) => page.getByRole('region', { name }),
+  };
+}

@@ -1,0 +1,17 @@
+import { join } from 'node:path';
+import staticFiles from '@fastify/static';
+import { runExpo } from '@pots/dev-server/launch/expo.ts';
+import { fastify } from 'fastify';
+
+/** Builds the app's dev entry for the browser, once, and serves it to all tests. */
+export default async function serveApp() {
+  const root = join(import.meta.dirname, '../dist');
+  await runExpo('dev/app', ['export', '--platform', 'web', '--output-dir', root]);
+
+  const http = fastify({ forceCloseConnections: true });
+  await http.register(staticFiles, { root });
+  await http.listen({ host: '127.0.0.1', port: 0 });
+  process.env.APP_URL = `http://localhost:${http.addresses()[0]!.port}`;
+
+  return () => http.close();
+}
