@@ -1,4 +1,4 @@
-export { BANK_TIME_ZONE, dayOf, daySchema, type Day } from './day.ts';
+export { BANK_TIME_ZONE, dayOf, type Day } from './day.ts';
 export { languages, ruled, type Language } from './fields.ts';
 export { limits } from './limits.ts';
 
@@ -7,11 +7,10 @@ export { isAdult, parseBirthDate } from './rules/birth-date.ts';
 export { countries, parseCountry } from './rules/countries.ts';
 export { parseCode, parseEmail, parsePassword } from './rules/credentials.ts';
 export { formatIban, parseIban } from './rules/iban.ts';
-export { reasons, type Parsed, type Reason } from './rules/parsed.ts';
+export { type Reason } from './rules/parsed.ts';
 export { formatPhone, parsePhone } from './rules/phone.ts';
 export { parsePostcode } from './rules/postcode.ts';
 export {
-  lengthOf,
   parseDescription,
   parseName,
   parsePotName,
@@ -19,7 +18,7 @@ export {
   salvageText,
 } from './rules/text.ts';
 
-export { hasBody, type Access, type Endpoint } from './endpoint.ts';
+export { hasBody, type Endpoint } from './endpoint.ts';
 export {
   endpointNames,
   endpoints,
@@ -29,11 +28,10 @@ export {
   type Input,
   type Output,
 } from './endpoints.ts';
-export { NoAnswer, Refusal, type FieldError, type RefusalCode } from './refusals.ts';
+export { NoAnswer, Refusal, type RefusalCode } from './refusals.ts';
 
 export { createClient, type Client } from './client/client.ts';
 export { encodeRequest } from './client/send.ts';
-export type { Session } from './client/session.ts';
 
 export {
   transactionTypes,

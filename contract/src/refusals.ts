@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Every way in which the server says no: a stable code, its HTTP status and an English title. */
-export const refusals = {
+const refusals = {
   invalid_request: [400, 'The request is not valid'],
   request_too_large: [413, 'A JSON body is at most 64 KB'],
   not_found: [404, 'Not found'],

@@ -6,7 +6,7 @@ export async function becomeOperator(sandbox: Page, bank: TestBank) {
   const email = 'olivia@pots.example';
 
   const opening = sandbox.context().waitForEvent('page');
-  await sandbox.getByRole('button', { name: 'Become an operator' }).click();
+  await sandbox.getByRole('button', { name: /Become an operator|New invitation/u }).click();
   const office = await opening;
 
   await office.getByLabel('Name').fill('Olivia Operator');

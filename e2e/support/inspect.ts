@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Locator } from '@playwright/test';
 
-export const SCREENSHOT_FOLDER = join(import.meta.dirname, '../screenshots');
+const SCREENSHOT_FOLDER = join(import.meta.dirname, '../screenshots');
 
 /** Waits for a sign of a screen, saves its picture, and holds it to WCAG 2.2 AA. */
 export async function inspect(name: string, sign: Locator) {

@@ -21,6 +21,7 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: {
         networkMode: 'always',
+        gcTime: Infinity,
         refetchOnReconnect: true,
         retry: (failures, error) => error instanceof NoAnswer && failures < 1,
         retryDelay: 300,

@@ -2,6 +2,7 @@ import type { Input, Transaction } from '@pots/contract';
 import {
   useInfiniteQuery,
   useQuery,
+  type InfiniteData,
   type QueryClient,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -21,11 +22,13 @@ export function useTransactions(filter: TransactionFilter): UseInfiniteQueryResu
   const { api } = useSession();
 
   return useInfiniteQuery({
-    queryKey: [TRANSACTIONS, filter],
+    queryKey: [TRANSACTIONS, 'list', filter],
     queryFn: ({ pageParam }) => api.listTransactions({ ...filter, cursor: pageParam ?? undefined }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: joinPages,
+    // Until the account's revision changes.
+    staleTime: Infinity,
   });
 }
 
@@ -45,5 +48,11 @@ export function rememberTransaction(queryClient: QueryClient, transaction: Trans
 }
 
 export function refreshTransactions(queryClient: QueryClient): void {
+  // A list reloads every page that it holds, and one that is out of sight needs only its first.
+  queryClient.setQueriesData<InfiniteData<unknown>>(
+    { queryKey: [TRANSACTIONS, 'list'], type: 'inactive' },
+    (list) => list && { pages: list.pages.slice(0, 1), pageParams: list.pageParams.slice(0, 1) },
+  );
+
   void queryClient.invalidateQueries({ queryKey: [TRANSACTIONS] });
 }

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from './icon.tsx';
 import { Tappable } from './tappable.tsx';
 import { Text } from './text.tsx';
 import { size, useColours, type Colour } from './theme.ts';
+
+const NARROW_PHONE = 370;
 
 const looks = {
   primary: { ground: 'accent', ink: 'onAccent' },
@@ -40,6 +42,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colours = useColours();
   const { ground, ink } = looks[look];
+  const isCramped = useWindowDimensions().width < NARROW_PHONE && isCompact;
 
   return (
     <Tappable
@@ -53,7 +56,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colours[ink]} />}
-      {!isBusy && icon && <Icon name={icon} colour={ink} size={18} />}
+      {!isBusy && !isCramped && icon && <Icon name={icon} colour={ink} size={18} />}
       <Text
         variant="strong"
         colour={ink}

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 const TICK_MS = 30_000;
 
 /** The time, to half a minute. */
-export function useNow(): Date {
+function useNow(): Date {
   const [now, setNow] = useState(() => new Date());
 
   useEffect(() => {

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { Button } from '../../ui/button.tsx';
 import { FormField, useOnFormChange } from '../../ui/form.tsx';
@@ -56,7 +57,7 @@ export function DetailsScreen({ navigation }: ScreenProps<'Details'>): ReactNode
         next="street"
         label={t('fields.birthDate')}
         placeholder={t('fields.birthDateFormat')}
-        autoComplete="birthdate-full"
+        autoComplete={Platform.select({ native: 'birthdate-full' })}
         keyboardType="numbers-and-punctuation"
       />
 

@@ -39,7 +39,7 @@ export function ConfirmButton({
   );
 }
 
-export function ConfirmSheet({
+function ConfirmSheet({
   title,
   onConfirmed,
   onClose,

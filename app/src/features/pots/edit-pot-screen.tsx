@@ -21,6 +21,7 @@ import { Button } from '../../ui/button.tsx';
 import { FormField, ruled, valueOf, type Checked } from '../../ui/form.tsx';
 import { ErrorNotice } from '../../ui/notice.tsx';
 import { Screen, TopBar } from '../../ui/screen.tsx';
+import { Stack } from '../../ui/stack.tsx';
 import { ColourChoice } from './colour-choice.tsx';
 import { DeletePot } from './delete-pot.tsx';
 import { PotFace } from './pot-face.tsx';
@@ -94,6 +95,7 @@ export function EditPotScreen({ navigation, route }: ScreenProps<'EditPot'>): Re
       <FormField form={form} name="target" kind="amount" label={t('form.target')} />
       <ColourChoice value={colour} onChange={setColour} />
 
+      <Stack fills />
       {pot && !pot.isMain && <DeletePot pot={pot} />}
     </Screen>
   );

@@ -65,12 +65,13 @@ export function HomeHeader(): ReactNode {
 function ShortIban({ iban }: { iban: string }): ReactNode {
   const { t } = useTranslation('pots', { keyPrefix: 'home' });
   const { copy, isCopied } = useCopy(iban);
-  useAnnouncement(isCopied ? t('copied') : undefined);
+  const text = isCopied ? t('copied') : `${iban.slice(0, 4)} ···· ${iban.slice(-4)}`;
+  useAnnouncement(isCopied ? text : undefined);
 
   return (
-    <Tappable aria-label={t('copyIban')} onPress={copy} style={styles.iban}>
+    <Tappable aria-label={`${text}, ${t('copyIban')}`} onPress={copy} style={styles.iban}>
       <Text variant="caption" colour="white">
-        {isCopied ? t('copied') : `${iban.slice(0, 4)} ···· ${iban.slice(-4)}`}
+        {text}
       </Text>
       <Icon name={isCopied ? 'check' : 'copy'} colour="white" size={15} />
     </Tappable>

@@ -18,7 +18,7 @@ export const nl: Translation<typeof en> = {
   iban: 'IBAN',
   description: 'Omschrijving',
   optionalDescription: 'Omschrijving (optioneel)',
-  review: 'Overboeking controleren',
+  review: 'Controleren',
   from: 'Uit',
   leftInPot: 'Over in potje',
   discard: {

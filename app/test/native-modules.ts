@@ -1,0 +1,26 @@
+import { jest } from '@jest/globals';
+
+// Without a screen to measure, the real provider never draws its children.
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+
+// jest-expo's own mock forgets what it is given.
+jest.mock('expo-secure-store', () => {
+  const items = new Map<string, string>();
+
+  return {
+    WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'this device only',
+    canUseBiometricAuthentication: () => true,
+    getItemAsync: jest.fn(async (key: string) => items.get(key) ?? null),
+    setItemAsync: jest.fn(async (key: string, value: string) => void items.set(key, value)),
+    deleteItemAsync: async (key: string) => void items.delete(key),
+  };
+});
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
