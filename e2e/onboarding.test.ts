@@ -75,7 +75,7 @@ test('a denied camera is explained, with a shortcut to the settings', async ({
   await app.fillDetailsAndResidency();
 
   await app.tap('Photograph your ID');
-  await expect(app.text('Pots may not use the camera')).toBeVisible();
+  await expect(app.text('Pots has no access to the camera')).toBeVisible();
   await app.tap('Open settings');
 
   await expect(app.text('A phone would open its settings')).toBeVisible();

@@ -67,19 +67,22 @@ test('five minutes in the background or without a touch lock the app, and keep i
   await app.tap('New pot');
   await app.fill({ Name: 'Holiday' });
 
-  async function leaveFor(duration: string) {
+  // No timer runs meanwhile, as on a phone that sleeps.
+  async function leaveFor(minutes: number) {
     await setAppState(page, 'background');
-    await page.clock.fastForward(duration);
+    await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + minutes * 60_000);
     await setAppState(page, 'active');
   }
 
   for (const colour of ['Pink', 'Teal']) {
-    await leaveFor('03:00');
+    await leaveFor(3);
     await page.getByRole('radio', { name: colour }).click();
   }
 
-  await leaveFor('05:00');
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await leaveFor(5);
   await expect(app.heading('Enter your passcode')).toBeVisible();
+  await page.clock.resume();
   await expect(app.field('Name')).toHaveCount(0);
   await app.typeDigits();
   await expect(app.field('Name')).toHaveValue('Holiday');
@@ -109,6 +112,25 @@ test('biometrics unlock and confirm, and the passcode takes over when they chang
   await expect(app.alert('The biometrics on this phone have changed')).toBeVisible();
   await app.typeDigits();
   await expect(app.total()).toHaveText('€90.00');
+});
+
+test('locking abandons a payment that waits for confirmation', async ({
+  page,
+  app,
+  bank,
+  anna,
+}) => {
+  await bank.fillPots(anna, { Main: 100_00 });
+  await app.enterAs(anna, { withBiometrics: true });
+  await app.startTransfer('10');
+  await app.tap('Cancel');
+
+  await page.clock.setSystemTime(Date.now() + 6 * 60_000);
+  await expect(app.heading('Enter your passcode')).toBeVisible();
+  await app.tap('Touch the sensor');
+
+  await expect(app.button('Pay €10.00')).toBeVisible();
+  await expect(app.field('Passcode')).toHaveCount(0);
 });
 
 test('Forgot passcode leads to a full log-in', async ({ page, app, anna }) => {

@@ -91,7 +91,7 @@ test('an app that is killed while it waits tells the outcome at its next start',
   await page.reload();
   await app.typeDigits();
 
-  await expect(app.alert('This went through')).toContainText('€10.00 to Woning Verhuur');
+  await expect(app.alert('Payment booked')).toContainText('€10.00 to Woning Verhuur');
   await app.tap('OK');
   await expect(app.alert('')).toHaveCount(0);
 });

@@ -37,7 +37,7 @@ export const browser: Device = {
   Camera: CameraWithSpecimen,
   // Here a photo is a data address, so there is no file to delete.
   readPhoto: async (uri) => (await fetch(uri)).bytes(),
-  deletePhoto() {},
+  forgetPhotos() {},
 
   openSettings() {
     void openSystemDialog(

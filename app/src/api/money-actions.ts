@@ -1,5 +1,5 @@
 import { Refusal, type Output, type Receipt, type Transaction } from '@pots/contract';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { v4 as newKey } from 'uuid';
 import type { Session } from '../session/session.ts';
 import { useSession } from '../session/use-session.ts';
@@ -9,7 +9,9 @@ import { applyReceipt } from './overview.ts';
 const RESOLVE_RETRY_MS = 2000;
 
 /** What is known of a move or payment that was not refused. */
-export type Sent = { transaction: Transaction } | { unanswered: Unanswered };
+export type Sent =
+  | { transaction: Transaction; unanswered?: undefined }
+  | { transaction?: undefined; unanswered: Unanswered };
 
 /**
  * Sends a move or payment under a new key, and never again. The key is saved first and kept until
@@ -46,14 +48,15 @@ export function markAnswered(vault: Vault, { idempotencyKey }: Unanswered): Prom
 }
 
 /** Asks what came of a key until the server answers. That answer is final. */
-export function useResolution({
-  idempotencyKey,
-}: Unanswered): UseQueryResult<Output<'resolveKey'>> {
+export function useResolution(
+  unanswered: Unanswered | undefined,
+): UseQueryResult<Output<'resolveKey'>> {
   const { api } = useSession();
+  const idempotencyKey = unanswered?.idempotencyKey;
 
   return useQuery({
     queryKey: ['resolution', idempotencyKey],
-    queryFn: () => api.resolveKey({ idempotencyKey }),
+    queryFn: idempotencyKey ? () => api.resolveKey({ idempotencyKey }) : skipToken,
     refetchInterval: ({ state }) => !state.data && RESOLVE_RETRY_MS,
   });
 }

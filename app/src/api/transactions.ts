@@ -1,5 +1,6 @@
 import type { Input, Transaction } from '@pots/contract';
 import {
+  skipToken,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
@@ -11,6 +12,7 @@ import { useSession } from '../session/use-session.ts';
 
 const TRANSACTIONS = 'transactions';
 const PENDING_POLL_MS = 1000;
+const RETRY_MS = 3000;
 
 export type TransactionFilter = Pick<Input<'listTransactions'>, 'potId' | 'type'>;
 
@@ -29,15 +31,16 @@ export function useTransactions(filter: TransactionFilter): UseInfiniteQueryResu
     select: joinPages,
     // Until the account's revision changes.
     staleTime: Infinity,
+    refetchInterval: ({ state }) => state.error !== null && RETRY_MS,
   });
 }
 
-export function useTransaction(transactionId: string): UseQueryResult<Transaction> {
+export function useTransaction(transactionId: string | undefined): UseQueryResult<Transaction> {
   const { api } = useSession();
 
   return useQuery({
     queryKey: [TRANSACTIONS, transactionId],
-    queryFn: () => api.getTransaction({ transactionId }),
+    queryFn: transactionId ? () => api.getTransaction({ transactionId }) : skipToken,
     refetchInterval: ({ state }) => state.data?.state === 'pending' && PENDING_POLL_MS,
   });
 }

@@ -34,7 +34,8 @@ export interface Device {
 
   Camera: ComponentType<CameraProps>;
   readPhoto(uri: string): Promise<Uint8Array<ArrayBuffer>>;
-  deletePhoto(uri: string): void;
+  /** Deletes every photo that the camera has left on the phone. */
+  forgetPhotos(): void;
 
   openSettings(): void;
   /** Resolves when the page reaches `returnUrl`, or is closed. */

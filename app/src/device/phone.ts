@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
@@ -22,9 +22,9 @@ export const phone: Device = {
 
   Camera: PhotoCamera,
   readPhoto: (uri) => new File(uri).bytes(),
-  deletePhoto(uri) {
-    const file = new File(uri);
-    if (file.exists) file.delete();
+  forgetPhotos() {
+    const folder = new Directory(Paths.cache, 'Camera');
+    if (folder.exists) folder.delete();
   },
 
   openSettings: () => void openSettings(),

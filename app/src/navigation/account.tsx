@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { TransactionScreen } from '../features/activity/transaction-screen.tsx';
-import { AppLock } from '../features/passcode/app-lock.tsx';
 import { PaymentResultScreen } from '../features/payments/payment-result-screen.tsx';
 import { EditPotScreen } from '../features/pots/edit-pot-screen.tsx';
 import { MoveScreen } from '../features/pots/move-screen.tsx';
@@ -17,24 +16,22 @@ import { TabBar } from './tab-bar.tsx';
 // Not `presentation: 'modal'`: iOS would keep such a screen on top of the lock screen.
 const FROM_BELOW = { animation: 'slide_from_bottom', animationDuration: 250 } as const;
 
-export function Account({ startsLocked }: { startsLocked: boolean }): ReactNode {
+export function Account(): ReactNode {
   return (
-    <AppLock startsLocked={startsLocked}>
-      <LiveAccount>
-        <Navigator start={['Tabs']}>
-          <Route name="Tabs" component={TabBar} />
-          <Route name="Pot" component={PotScreen} />
-          <Route name="EditPot" component={EditPotScreen} options={FROM_BELOW} />
-          <Route name="Move" component={MoveScreen} options={FROM_BELOW} />
-          <Route name="AddMoney" component={AddMoneyScreen} options={FROM_BELOW} />
-          <Route name="Topup" component={TopupScreen} />
-          <Route name="TopupResult" component={TopupResultScreen} />
-          <Route name="Transfer" component={TransferScreen} options={FROM_BELOW} />
-          <Route name="ReviewTransfer" component={ReviewTransferScreen} />
-          <Route name="PaymentResult" component={PaymentResultScreen} />
-          <Route name="Transaction" component={TransactionScreen} />
-        </Navigator>
-      </LiveAccount>
-    </AppLock>
+    <LiveAccount>
+      <Navigator start={['Tabs']}>
+        <Route name="Tabs" component={TabBar} />
+        <Route name="Pot" component={PotScreen} />
+        <Route name="EditPot" component={EditPotScreen} options={FROM_BELOW} />
+        <Route name="Move" component={MoveScreen} options={FROM_BELOW} />
+        <Route name="AddMoney" component={AddMoneyScreen} options={FROM_BELOW} />
+        <Route name="Topup" component={TopupScreen} />
+        <Route name="TopupResult" component={TopupResultScreen} />
+        <Route name="Transfer" component={TransferScreen} options={FROM_BELOW} />
+        <Route name="ReviewTransfer" component={ReviewTransferScreen} />
+        <Route name="PaymentResult" component={PaymentResultScreen} />
+        <Route name="Transaction" component={TransactionScreen} />
+      </Navigator>
+    </LiveAccount>
   );
 }

@@ -1,7 +1,13 @@
 import { useState, type ReactNode } from 'react';
+import { AppLock } from '../features/passcode/app-lock.tsx';
+import {
+  BiometricsOfferScreen,
+  type BiometricsOffer,
+} from '../features/passcode/biometrics-offer-screen.tsx';
+import { SetPasscodeScreen } from '../features/passcode/set-passcode-screen.tsx';
 import { useSecrets } from '../session/use-session.ts';
 import { Account } from './account.tsx';
-import { SettingUp } from './setting-up.tsx';
+import { Applying } from './applying.tsx';
 import { SignedOut } from './signed-out.tsx';
 
 /** What the keychain holds decides which part of the app shows. */
@@ -9,9 +15,18 @@ export function Gate(): ReactNode {
   const isSignedIn = useSecrets(({ tokens }) => tokens !== null);
   const hasPasscode = useSecrets(({ passcodeVerifier }) => passcodeVerifier !== null);
   const [hadPasscodeAtStart] = useState(hasPasscode);
+  const [offer, setOffer] = useState<BiometricsOffer>();
 
   if (!isSignedIn) return <SignedOut />;
-  if (!hasPasscode) return <SettingUp />;
+  if (!hasPasscode) return <Applying whenApproved={<SetPasscodeScreen onOffer={setOffer} />} />;
 
-  return <Account startsLocked={hadPasscodeAtStart} />;
+  return (
+    <AppLock startsLocked={hadPasscodeAtStart}>
+      {offer ? (
+        <BiometricsOfferScreen {...offer} onDone={() => setOffer(undefined)} />
+      ) : (
+        <Account />
+      )}
+    </AppLock>
+  );
 }

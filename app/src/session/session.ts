@@ -27,6 +27,8 @@ interface SessionOptions {
 
 export async function openSession(options: SessionOptions): Promise<Session> {
   const { device, apiUrl, lastEnding, onEnd } = options;
+  device.forgetPhotos();
+
   const vault = await openVault(device);
   const queryClient = createQueryClient();
   let hasEnded = false;

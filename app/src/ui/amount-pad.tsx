@@ -9,7 +9,6 @@ import { FieldError } from './notice.tsx';
 import { Inline, Middle } from './stack.tsx';
 import { useColours } from './theme.ts';
 
-const HAS_ALL_CENTS = /[.,]\d\d$/u;
 const ON_THE_WAY_TO_CENTS = /^0?(?:[.,]0?)?$/u;
 
 interface Props extends PropsWithChildren {
@@ -28,7 +27,7 @@ export function AmountPad({ text, onChange, amount, children }: Props): ReactNod
   const isFaulty = !amount.ok && !ON_THE_WAY_TO_CENTS.test(text);
 
   function addDigit(digit: string): void {
-    if (!HAS_ALL_CENTS.test(text)) onChange(text === '0' ? digit : text + digit);
+    onChange(text === '0' ? digit : text + digit);
   }
 
   function addDecimalMark(): void {
@@ -46,7 +45,7 @@ export function AmountPad({ text, onChange, amount, children }: Props): ReactNod
           allowFontScaling={false}
           placeholder="€0"
           placeholderTextColor={colours.muted}
-          caretHidden
+          cursorColor={colours.accent}
           value={text && `€${text}`}
           onChangeText={(typed) => onChange(typed.replaceAll('€', '').trimStart())}
           style={[style, styles.input, { color: colours.text }]}

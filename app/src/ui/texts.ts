@@ -15,8 +15,9 @@ export const en = {
   hidePassword: 'Hide password',
   step: 'Step {{step}} of {{steps}}',
   offlineSince: "You're offline · last updated {{when}}",
+  discard: { question: 'Discard what you typed?', action: 'Discard', keep: 'Keep editing' },
   crashTitle: 'Something went wrong',
-  crashText: 'This is a fault in the app. Your money is not affected.',
+  crashText: 'This is a fault in the app. Check Activity before you pay again.',
   tabs: { Home: 'Home', Pay: 'Pay', Activity: 'Activity', Profile: 'Profile' },
 } as const;
 
@@ -35,7 +36,12 @@ export const nl: Translation<typeof en> = {
   hidePassword: 'Verberg wachtwoord',
   step: 'Stap {{step}} van {{steps}}',
   offlineSince: 'Je bent offline · laatst bijgewerkt {{when}}',
+  discard: {
+    question: 'Weggooien wat je hebt ingevuld?',
+    action: 'Weggooien',
+    keep: 'Verder invullen',
+  },
   crashTitle: 'Er ging iets mis',
-  crashText: 'Dit is een fout in de app. Met je geld is niets gebeurd.',
+  crashText: 'Dit is een fout in de app. Kijk in Activiteit voordat je opnieuw betaalt.',
   tabs: { Home: 'Start', Pay: 'Betalen', Activity: 'Activiteit', Profile: 'Profiel' },
 };

@@ -1,6 +1,6 @@
 import { dayOf, type Day, type Transaction } from '@pots/contract';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTransactions, type TransactionFilter } from '../../api/transactions.ts';
@@ -34,6 +34,15 @@ export function TransactionList({ filter, header, whenEmpty }: Props): ReactNode
   const viewpoint = filter.potId ? 'pot' : 'account';
   const items = useMemo(() => toItems(query.data ?? [], viewpoint), [query.data, viewpoint]);
 
+  // Not during a reload, which the next page would cancel, leaving the newest rows out.
+  const [endSeenAt, setEndSeenAt] = useState<number>();
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const needsMore = endSeenAt === items.length && hasNextPage && !isFetching && !isError;
+
+  useEffect(() => {
+    if (needsMore) void fetchNextPage();
+  }, [needsMore, fetchNextPage]);
+
   return (
     <FlashList
       data={items}
@@ -42,19 +51,14 @@ export function TransactionList({ filter, header, whenEmpty }: Props): ReactNode
       renderItem={({ item }) => <ListItem {...item} viewpoint={viewpoint} />}
       // Otherwise a new transaction arrives above the top, out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() =>
-        query.hasNextPage && !query.isFetchingNextPage && void query.fetchNextPage()
-      }
+      onEndReached={() => setEndSeenAt(items.length)}
       onEndReachedThreshold={1}
       ListHeaderComponent={header}
       ListFooterComponent={
         <View style={[styles.footer, { paddingBottom: useEdges().bottom }]}>
           {query.data?.length === 0 && whenEmpty}
           {query.isFetchingNextPage && <Skeleton rows={2} />}
-          {!query.data && <NotLoaded query={query} />}
-          {query.isFetchNextPageError && (
-            <NotLoaded query={{ ...query, refetch: query.fetchNextPage }} />
-          )}
+          {(!query.data || query.isFetchNextPageError) && <NotLoaded query={query} />}
         </View>
       }
     />

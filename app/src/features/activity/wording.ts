@@ -29,12 +29,14 @@ export function titleOf(
 }
 
 /** Why a payment came to nothing, and where its money is. Undefined for any other transaction. */
-export function useSetback(transaction: Transaction): { title: string; text: string } | undefined {
+export function useSetback(
+  transaction: Transaction | undefined,
+): { title: string; text: string } | undefined {
   const { t } = useTranslation('activity');
   const { money } = useFormat();
 
+  if (!transaction?.failureReason) return undefined;
   const { failureReason, amountCents, otherPotName, potName } = transaction;
-  if (!failureReason) return undefined;
 
   return {
     title: t(`failure.${failureReason}`),

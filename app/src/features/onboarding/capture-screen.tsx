@@ -17,7 +17,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const [photoUri, setPhotoUri] = useState<string>();
 
   // No picture of an ID stays behind on the phone.
-  useEffect(() => (photoUri ? () => device.deletePhoto(photoUri) : undefined), [device, photoUri]);
+  useEffect(() => () => device.forgetPhotos(), [device]);
 
   const upload = useProfileChange(async (api, uri: string) =>
     api.uploadPhoto({ kind, photo: await device.readPhoto(uri) }),

@@ -23,7 +23,8 @@ export function ContactFields(): ReactNode {
         name="street"
         next="postcode"
         label={t('street')}
-        autoComplete="address-line1"
+        autoComplete="street-address"
+        textContentType="streetAddressLine1"
         autoCorrect={false}
       />
       <FormField

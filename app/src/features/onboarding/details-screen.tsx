@@ -58,6 +58,7 @@ export function DetailsScreen({ navigation }: ScreenProps<'Details'>): ReactNode
         label={t('fields.birthDate')}
         placeholder={t('fields.birthDateFormat')}
         autoComplete={Platform.select({ native: 'birthdate-full' })}
+        textContentType="birthdate"
         keyboardType="numbers-and-punctuation"
       />
 

@@ -1,7 +1,7 @@
 import type { Translation } from '../../i18n/translation.ts';
 
 export const en = {
-  details: { title: 'About you', text: 'Write your name as it stands on your ID.' },
+  details: { title: 'About you', text: 'Write your name as it appears on your ID.' },
   fields: {
     firstName: 'First name',
     lastName: 'Last name',
@@ -45,7 +45,7 @@ export const en = {
   camera: {
     askTitle: 'Allow the camera',
     allow: 'Allow camera',
-    deniedTitle: 'Pots may not use the camera',
+    deniedTitle: 'Pots has no access to the camera',
     deniedText: 'You can allow it in your phone’s settings.',
     openSettings: 'Open settings',
     broken: 'The camera is not working',

@@ -1,5 +1,5 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { AppState, Keyboard, StyleSheet, View } from 'react-native';
+import { AppState, BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { IsCoveredContext } from '../../ui/sheet.tsx';
 import { OnTapContext } from '../../ui/tappable.tsx';
 import { IdleTimer } from './idle-timer.ts';
@@ -16,7 +16,10 @@ export function AppLock({
     startsLocked ? 'neverOpened' : 'open',
   );
   const [idle] = useState(() => new IdleTimer());
+  const [isAway, setIsAway] = useState(false);
   const isLocked = state !== 'open';
+
+  useBackLeavesApp(isLocked);
 
   useEffect(() => {
     if (isLocked) return undefined;
@@ -26,11 +29,16 @@ export function AppLock({
 
       Keyboard.dismiss();
       setState('locked');
+      setIsAway(false);
     }
 
     idle.restart();
     const timer = setInterval(lockIfIdle, CHECK_EVERY_MS);
-    const listener = AppState.addEventListener('change', lockIfIdle);
+    // Hidden while away, or the last frame would show on return before the lock does.
+    const listener = AppState.addEventListener('change', (appState) => {
+      setIsAway(appState === 'background');
+      lockIfIdle();
+    });
 
     return () => {
       clearInterval(timer);
@@ -48,7 +56,7 @@ export function AppLock({
       <View
         aria-hidden={isLocked}
         onStartShouldSetResponderCapture={noteTouch}
-        style={[styles.fill, isLocked && styles.covered]}
+        style={[styles.fill, (isLocked || isAway) && styles.covered]}
       >
         <IsCoveredContext value={isLocked}>
           <OnTapContext value={idle.restart}>{state !== 'neverOpened' && children}</OnTapContext>
@@ -62,6 +70,19 @@ export function AppLock({
       )}
     </View>
   );
+}
+
+/** Android's back button would otherwise close the screens behind the lock. */
+function useBackLeavesApp(isLocked: boolean): void {
+  useEffect(() => {
+    if (!isLocked || Platform.OS !== 'android') return undefined;
+
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => listener.remove();
+  }, [isLocked]);
 }
 
 const styles = StyleSheet.create({

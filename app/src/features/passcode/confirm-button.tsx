@@ -1,9 +1,9 @@
 import type { SigningKey } from '@pots/contract';
-import { useRef, useState, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../api/overview.ts';
 import { Button, type ButtonProps } from '../../ui/button.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
+import { IsCoveredContext, Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { PasscodePrompt } from './passcode-prompt.tsx';
 
@@ -19,6 +19,9 @@ export function ConfirmButton({
 }: Omit<ButtonProps, 'onPress'> & Confirmation): ReactNode {
   const isOffline = useIsOffline();
   const [isAsking, setIsAsking] = useState(false);
+
+  // Otherwise the glance that unlocks the app would also confirm an abandoned payment.
+  if (use(IsCoveredContext) && isAsking) setIsAsking(false);
 
   return (
     <>
@@ -47,21 +50,24 @@ function ConfirmSheet({
   const { t } = useTranslation('passcode');
   const isOpen = useRef(true);
 
-  function close(): void {
-    isOpen.current = false;
-    onClose();
-  }
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
 
   // The sensor can still answer after the passcode has, or after the sheet was closed.
   function confirmOnce(key: SigningKey): void {
     if (!isOpen.current) return;
 
-    close();
+    isOpen.current = false;
+    onClose();
     onConfirmed(key);
   }
 
   return (
-    <Sheet title={title} onClose={close}>
+    <Sheet title={title} onClose={onClose}>
       <PasscodePrompt reason={title} onKey={confirmOnce}>
         <Text colour="muted">{t('enter')}</Text>
       </PasscodePrompt>

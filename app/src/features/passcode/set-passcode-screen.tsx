@@ -1,37 +1,30 @@
-import { limits, type SigningKey } from '@pots/contract';
-import { useMutation } from '@tanstack/react-query';
+import { limits } from '@pots/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { BiometricKind } from '../../device/device.ts';
 import { useSession } from '../../session/use-session.ts';
-import { Button } from '../../ui/button.tsx';
-import { Headline } from '../../ui/message.tsx';
 import { NewDigitsPad } from '../../ui/new-digits-pad.tsx';
 import { ErrorNotice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { LogOutButton } from '../auth/log-out-button.tsx';
-import { enableBiometrics, registerPasscode, startUsingPasscode } from './passcode.ts';
+import type { BiometricsOffer } from './biometrics-offer-screen.tsx';
+import { registerPasscode, startUsingPasscode } from './passcode.ts';
 
-interface Offer {
-  kind: BiometricKind;
-  passcodeKey: SigningKey;
-}
-
-export function SetPasscodeScreen(): ReactNode {
+export function SetPasscodeScreen({
+  onOffer,
+}: {
+  onOffer: (offer: BiometricsOffer) => void;
+}): ReactNode {
   const { t } = useTranslation('passcode');
   const session = useSession();
-  const [offer, setOffer] = useState<Offer>();
   const [error, setError] = useState<unknown>();
 
   async function setPasscode(passcode: string): Promise<void> {
-    const passcodeKey = await registerPasscode(session, passcode);
     const kind = await session.device.biometrics.kind();
+    const passcodeKey = await registerPasscode(session, passcode);
 
-    if (kind) setOffer({ kind, passcodeKey });
-    else await startUsingPasscode(session, passcodeKey);
+    if (kind) onOffer({ kind, passcodeKey });
+    await startUsingPasscode(session, passcodeKey);
   }
-
-  if (offer) return <BiometricsOffer {...offer} />;
 
   return (
     <Screen footer={<LogOutButton />}>
@@ -41,31 +34,6 @@ export function SetPasscodeScreen(): ReactNode {
         texts={t('pad', { returnObjects: true })}
         onChosen={(passcode) => setPasscode(passcode).catch(setError)}
       />
-    </Screen>
-  );
-}
-
-function BiometricsOffer({ kind, passcodeKey }: Offer): ReactNode {
-  const { t } = useTranslation('passcode');
-  const session = useSession();
-  const finish = (): Promise<void> => startUsingPasscode(session, passcodeKey);
-
-  const enable = useMutation({
-    mutationFn: () => enableBiometrics(session, passcodeKey, { kind, prompt: t(`${kind}.use`) }),
-    onSuccess: finish,
-  });
-
-  return (
-    <Screen
-      footer={
-        <>
-          <ErrorNotice error={enable.error} />
-          <Button label={t(`${kind}.use`)} onPress={enable.mutate} isBusy={enable.isPending} />
-          <Button look="plain" label={t('notNow')} onPress={finish} />
-        </>
-      }
-    >
-      <Headline icon={kind} title={t(`${kind}.question`)} text={t('biometricsText')} />
     </Screen>
   );
 }

@@ -33,7 +33,7 @@ export const nl: Translation<typeof en> = {
   unlock: 'Pots ontgrendelen',
   enter: 'Voer je toegangscode in',
   wrong: 'Verkeerde toegangscode. Nog {{tries}} pogingen',
-  wrongLastTry: 'Verkeerde toegangscode. Na nog één moet je opnieuw inloggen',
+  wrongLastTry: 'Verkeerde toegangscode. Nog één poging, daarna moet je opnieuw inloggen',
   forgot: 'Toegangscode vergeten',
   forgotText:
     'Log in met je wachtwoord en een code per e-mail, en kies daarna een nieuwe toegangscode.',

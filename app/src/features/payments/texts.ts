@@ -18,9 +18,8 @@ export const en = {
   failed: 'Payment failed',
   unknown: {
     title: 'Checking what happened',
-    text: 'We got no answer, so this may or may not have gone through. Do not send it again: we will tell you here and on Home.',
+    text: 'We got no answer, so this may or may not have gone through. Do not send it again: Home will tell you as soon as we know.',
   },
-  wentThrough: 'This went through',
   notSent: 'This was not sent',
   understood: 'OK',
 } as const;
@@ -43,9 +42,8 @@ export const nl: Translation<typeof en> = {
   failed: 'Betaling mislukt',
   unknown: {
     title: 'We zoeken uit wat er gebeurd is',
-    text: 'We kregen geen antwoord, dus dit kan wel of niet gelukt zijn. Verstuur het niet opnieuw: je ziet de uitkomst hier en op Start.',
+    text: 'We kregen geen antwoord, dus dit kan wel of niet gelukt zijn. Verstuur het niet opnieuw: je ziet de uitkomst op Start zodra we die weten.',
   },
-  wentThrough: 'Dit is verstuurd',
   notSent: 'Dit is niet verstuurd',
   understood: 'Oké',
 };

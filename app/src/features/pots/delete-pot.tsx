@@ -1,5 +1,5 @@
 import type { Pot } from '@pots/contract';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +45,6 @@ function NextStep({ pot, onLeave }: { pot: Pot; onLeave: () => void }): ReactNod
   const remove = useMutation({
     mutationFn: () => api.deletePot({ potId: pot.id }),
     onSuccess() {
-      navigation.dispatch(StackActions.popTo('Tabs'));
       changePots(queryClient, (pots) => pots.filter(({ id }) => id !== pot.id));
     },
   });

@@ -8,7 +8,7 @@ import {
   type Pot,
 } from '@pots/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +18,7 @@ import { useFormat } from '../../i18n/format.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useSession } from '../../session/use-session.ts';
 import { Button } from '../../ui/button.tsx';
+import { DiscardQuestion } from '../../ui/discard-question.tsx';
 import { FormField, ruled, valueOf, type Checked } from '../../ui/form.tsx';
 import { ErrorNotice } from '../../ui/notice.tsx';
 import { Screen, TopBar } from '../../ui/screen.tsx';
@@ -51,11 +52,13 @@ export function EditPotScreen({ navigation, route }: ScreenProps<'EditPot'>): Re
 
   const save = useSavePot(route.params?.potId);
   const submit = form.handleSubmit(() =>
-    save.mutate(
-      { name, colour, targetCents: valueOf(target) },
-      { onSuccess: () => navigation.popTo('Tabs', { screen: 'Home' }) },
-    ),
+    save.mutate({ name, colour, targetCents: valueOf(target) }),
   );
+
+  const isFinished = save.isSuccess || (route.params !== undefined && !pot);
+  useEffect(() => {
+    if (isFinished) navigation.popTo('Tabs', { screen: 'Home' });
+  }, [navigation, isFinished]);
 
   return (
     <Screen
@@ -97,6 +100,7 @@ export function EditPotScreen({ navigation, route }: ScreenProps<'EditPot'>): Re
 
       <Stack fills />
       {pot && !pot.isMain && <DeletePot pot={pot} />}
+      <DiscardQuestion hasInput={form.formState.isDirty && !isFinished} />
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import type { Pot } from '@pots/contract';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sendOnce, type Sent } from '../../api/money-actions.ts';
@@ -15,6 +14,7 @@ import { EmptyState } from '../../ui/message.tsx';
 import { ErrorNotice } from '../../ui/notice.tsx';
 import { Screen, TopBar } from '../../ui/screen.tsx';
 import { parseAmountWithin } from '../payments/amount-rules.ts';
+import { useSend } from '../payments/use-send.ts';
 import { PotChoice } from './pot-choice.tsx';
 
 export function MoveScreen({ navigation, route: { params } }: ScreenProps<'Move'>): ReactNode {
@@ -47,12 +47,13 @@ function MoveForm({
   const isOffline = useIsOffline();
   const [text, setText] = useState('');
 
-  const move = useMutation({
-    mutationFn: (amountCents: number) =>
+  const { send, isBusy, refusal } = useSend(
+    (amountCents: number) =>
       sendOnce(session, { amountCents, recipient: to.name }, (idempotencyKey) =>
         session.api.move({ fromPotId: from.id, toPotId: to.id, amountCents, idempotencyKey }),
       ),
-  });
+    leave,
+  );
 
   function leave(sent: Sent): void {
     if ('unanswered' in sent) return navigation.replace('PaymentResult', sent);
@@ -77,12 +78,12 @@ function MoveForm({
       header={<TopBar exit="close" title={t('move.title')} />}
       footer={
         <>
-          <ErrorNotice error={move.error} />
+          <ErrorNotice error={refusal} />
           <Button
             label={cents ? t('move.action', { amount: money(cents) }) : t('move.title')}
-            onPress={() => move.mutate(valueOf(amount), { onSuccess: leave })}
+            onPress={() => send(valueOf(amount))}
             isDisabled={!cents || isOffline}
-            isBusy={move.isPending}
+            isBusy={isBusy}
           />
         </>
       }

@@ -11,6 +11,7 @@ export const en = {
   landsInMain: 'Transfers land in Main. Use this IBAN for your salary too.',
   action: 'Top up {{amount}}',
   nothingTaken: 'Nothing was taken from your other bank.',
+  nothingAdded: 'Nothing was added. If you did pay, we will still add it.',
   backToCheckout: 'Back to iDEAL',
   status: {
     open: {
@@ -43,6 +44,7 @@ export const nl: Translation<typeof en> = {
   landsInMain: 'Overboekingen komen in Main. Gebruik dit IBAN ook voor je salaris.',
   action: 'Stort {{amount}}',
   nothingTaken: 'Er is niets van je andere bank afgeschreven.',
+  nothingAdded: 'Er is niets bijgeschreven. Heb je toch betaald, dan doen we dat alsnog.',
   backToCheckout: 'Terug naar iDEAL',
   status: {
     open: {

@@ -103,7 +103,7 @@ function Status({
           icon="close"
           tone="danger"
           title={t(`status.${topup.status}`)}
-          text={t('nothingTaken')}
+          text={t('nothingAdded')}
         />
       );
   }

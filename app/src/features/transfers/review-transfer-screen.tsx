@@ -1,7 +1,5 @@
 import { formatIban, type SigningKey } from '@pots/contract';
-import { usePreventRemove } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sendOnce } from '../../api/money-actions.ts';
 import { potOrMain, useAccount } from '../../api/overview.ts';
@@ -14,6 +12,7 @@ import { ErrorNotice } from '../../ui/notice.tsx';
 import { Screen, TopBar } from '../../ui/screen.tsx';
 import { ConfirmButton } from '../passcode/confirm-button.tsx';
 import { PaymentSummary } from '../payments/payment-summary.tsx';
+import { useSend } from '../payments/use-send.ts';
 
 export function ReviewTransferScreen({
   navigation,
@@ -25,29 +24,24 @@ export function ReviewTransferScreen({
   const { amountCents, payeeName, iban, description } = transfer;
   const pot = potOrMain(useAccount(), transfer.potId);
 
-  const pay = useMutation({
-    mutationFn: (key: SigningKey) =>
+  const { send, isBusy, refusal } = useSend(
+    (key: SigningKey) =>
       sendOnce(session, { amountCents, recipient: payeeName }, (idempotencyKey) =>
         session.api.transfer({ ...transfer, idempotencyKey }, key),
       ),
-  });
-
-  // Going back to the filled-in form while the payment is on its way would invite a second one.
-  usePreventRemove(pay.isPending, () => {});
-  useEffect(() => {
-    if (pay.data) navigation.dispatch(endFlowWith('PaymentResult', pay.data));
-  }, [navigation, pay.data]);
+    (sent) => navigation.dispatch(endFlowWith('PaymentResult', sent)),
+  );
 
   return (
     <Screen
       header={<TopBar title={t('review')} />}
       footer={
         <>
-          <ErrorNotice error={pay.error} text={t('payments:nothingLeft')} />
+          <ErrorNotice error={refusal} text={t('payments:nothingLeft')} />
           <ConfirmButton
             label={t('payments:pay', { amount: money(amountCents) })}
-            onConfirmed={pay.mutate}
-            isBusy={pay.isPending || pay.isSuccess}
+            onConfirmed={send}
+            isBusy={isBusy}
           />
         </>
       }

@@ -9,7 +9,6 @@ export const en = {
   review: 'Review transfer',
   from: 'From',
   leftInPot: 'Left in pot',
-  discard: { question: 'Discard this transfer?', action: 'Discard', keep: 'Keep editing' },
 } as const;
 
 export const nl: Translation<typeof en> = {
@@ -21,9 +20,4 @@ export const nl: Translation<typeof en> = {
   review: 'Controleren',
   from: 'Uit',
   leftInPot: 'Over in potje',
-  discard: {
-    question: 'Deze overboeking weggooien?',
-    action: 'Weggooien',
-    keep: 'Verder invullen',
-  },
 };

@@ -1,12 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { limits, parseDescription, parseIban, parseName, type Overview } from '@pots/contract';
-import {
-  useNavigation,
-  usePreventRemove,
-  useIsFocused,
-  type NavigationAction,
-} from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
@@ -14,9 +8,9 @@ import { potOrMain, useAccount, useIsOffline } from '../../api/overview.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
+import { DiscardQuestion } from '../../ui/discard-question.tsx';
 import { FormField, ruled, valueOf, type Checked } from '../../ui/form.tsx';
 import { Screen, TopBar } from '../../ui/screen.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
 import { parseAmountWithin } from '../payments/amount-rules.ts';
 import { PotChoice } from '../pots/pot-choice.tsx';
 
@@ -140,22 +134,4 @@ function parsePayeeIban(text: string, account: Overview): Checked<string> {
   const iban = parseIban(text);
 
   return iban.ok && iban.value === account.iban ? { ok: false, reason: 'own_iban' } : iban;
-}
-
-function DiscardQuestion({ hasInput }: { hasInput: boolean }): ReactNode {
-  const { t } = useTranslation('transfers', { keyPrefix: 'discard' });
-  const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction>();
-  const stay = (): void => setLeaving(undefined);
-
-  // Only while on top: a finished payment removes this screen from under its result.
-  usePreventRemove(useIsFocused() && hasInput, ({ data }) => setLeaving(data.action));
-  if (!leaving) return null;
-
-  return (
-    <Sheet title={t('question')} onClose={stay}>
-      <Button look="danger" label={t('action')} onPress={() => navigation.dispatch(leaving)} />
-      <Button look="plain" label={t('keep')} onPress={stay} />
-    </Sheet>
-  );
 }

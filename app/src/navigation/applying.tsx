@@ -8,14 +8,13 @@ import { PhotosScreen } from '../features/onboarding/photos-screen.tsx';
 import { ResidencyScreen } from '../features/onboarding/residency-screen.tsx';
 import { StatusScreen } from '../features/onboarding/status-screen.tsx';
 import { TermsScreen } from '../features/onboarding/terms-screen.tsx';
-import { SetPasscodeScreen } from '../features/passcode/set-passcode-screen.tsx';
 import { useSecrets } from '../session/use-session.ts';
 import { NotLoaded } from '../ui/loaded.tsx';
 import { Screen } from '../ui/screen.tsx';
 import { Navigator, Route } from './navigator.tsx';
 
-/** Signed in, on a phone with no passcode yet: apply, wait for the decision, then set one. */
-export function SettingUp(): ReactNode {
+/** Applying for an account, and waiting for the decision. */
+export function Applying({ whenApproved }: { whenApproved: ReactNode }): ReactNode {
   const profile = useProfile();
   const application = useSecrets((secrets) => secrets.application);
   const [isResubmitting, setIsResubmitting] = useState(false);
@@ -32,7 +31,7 @@ export function SettingUp(): ReactNode {
   if (isResubmitting && !customer?.canResubmit) setIsResubmitting(false);
 
   // Only the phone that holds the application still has the good news to bring.
-  if (customer?.kycState === 'approved' && !application) return <SetPasscodeScreen />;
+  if (customer?.kycState === 'approved' && !application) return whenApproved;
 
   if (customer && !isResubmitting) {
     return <StatusScreen customer={customer} onResubmit={() => setIsResubmitting(true)} />;

@@ -1,0 +1,80 @@
+import type { Transaction } from '@pots/contract';
+import { useTranslation } from 'react-i18next';
+import { useResolution, type Sent } from '../../api/money-actions.ts';
+import { useTransaction } from '../../api/transactions.ts';
+import { useFormat } from '../../i18n/format.ts';
+import type { MessageProps } from '../../ui/message.tsx';
+import { useSetback } from '../activity/wording.ts';
+
+interface Result {
+  message: MessageProps;
+  /** How much, and to whom. */
+  summary: string;
+  isKnown: boolean;
+  transaction: Transaction | undefined;
+}
+
+/** Follows a move or payment to its end. An unknown outcome is never worded as a failure. */
+export function useResult({ transaction: answer, unanswered }: Sent): Result {
+  const { t } = useTranslation(['payments', 'errors']);
+  const { money } = useFormat();
+
+  const resolution = useResolution(unanswered).data;
+  const first = resolution?.outcome === 'done' ? resolution.transaction : answer;
+  const transaction = useTransaction(first?.id).data ?? first;
+  const setback = useSetback(transaction);
+
+  function ofTransaction({ state, type, potName: pot }: Transaction): MessageProps {
+    if (setback)
+      return {
+        icon: 'returned',
+        tone: 'danger',
+        title: t('failed'),
+        text: `${setback.title}. ${setback.text}`,
+      };
+    if (state === 'pending')
+      return {
+        icon: 'waiting',
+        tone: 'warning',
+        title: t('pending.title'),
+        text: t('pending.text', { pot }),
+      };
+    if (type === 'internal') return { icon: 'check', tone: 'accent', title: t('moved') };
+
+    return {
+      icon: 'check',
+      tone: 'accent',
+      title: t('booked.title'),
+      text: t('booked.text', { pot }),
+    };
+  }
+
+  function withoutTransaction(): MessageProps {
+    if (!resolution)
+      return {
+        icon: 'offline',
+        tone: 'warning',
+        title: t('unknown.title'),
+        text: t('unknown.text'),
+      };
+
+    const cause = resolution.outcome === 'refused' ? `${t(`errors:${resolution.code}`)}. ` : '';
+    return {
+      icon: 'returned',
+      tone: 'danger',
+      title: t('notSent'),
+      text: cause + t('nothingLeft'),
+    };
+  }
+
+  const [cents, name] = answer
+    ? [-answer.amountCents, answer.counterpartyName ?? answer.otherPotName ?? '']
+    : [unanswered.amountCents, unanswered.recipient];
+
+  return {
+    message: transaction ? ofTransaction(transaction) : withoutTransaction(),
+    summary: t('amountTo', { amount: money(cents), name }),
+    isKnown: Boolean(answer ?? resolution),
+    transaction,
+  };
+}
