@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { backOffice } from './admin/back-office.ts';
 import type { TokenVerifier } from './auth/access-tokens.ts';
-import { createAuthenticator } from './auth/callers.ts';
+import { createCallerLoader } from './auth/callers.ts';
 import { openBank, type Bank, type BankParts } from './bank.ts';
 import { handlers } from './handlers.ts';
 import { apiRoutes } from './http/api-routes.ts';
@@ -28,10 +28,11 @@ export interface Server extends AsyncDisposable {
 
 export async function createServer(parts: ServerParts): Promise<Server> {
   const bank = await openBank(parts);
-  const authenticate = createAuthenticator(bank.db, parts.tokenVerifier);
+  const { tokenVerifier } = parts;
+  const loadCaller = createCallerLoader(bank.db);
 
   const http = await createHttp(bank);
-  await http.register(apiRoutes, { bank, handlers, authenticate });
+  await http.register(apiRoutes, { bank, handlers, tokenVerifier, loadCaller });
   await http.register(clearingCallback, { bank });
   await http.register(topupWebhook, { bank });
   await http.register(backOffice, { bank, prefix: '/admin' });

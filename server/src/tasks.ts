@@ -4,11 +4,12 @@ import type { TaskName } from './jobs/jobs.ts';
 import { sendQueuedMail } from './mail/outbox.ts';
 import { recheckDueTopups } from './topups/check-topup.ts';
 import { returnDueTransfers } from './transfers/returns.ts';
-import { sendDueTransfers } from './transfers/send-transfers.ts';
+import { deliverDueTransfers, sendDueTransfers } from './transfers/send-transfers.ts';
 
 /** The code behind each background task. */
 export const tasks: Record<TaskName, (bank: Bank) => Promise<void>> = {
   'send-transfers': sendDueTransfers,
+  'deliver-transfers': deliverDueTransfers,
   'return-transfers': returnDueTransfers,
   'recheck-topups': recheckDueTopups,
   'send-mail': sendQueuedMail,

@@ -15,7 +15,9 @@ test.for([
   ['+31 (0)6 12345678', '+31612345678'],
   ['+49 1512 3456789', '+4915123456789'],
   ['+1 213 373 4253', 'phone_outside_eu'],
-  ['06-12', 'phone_invalid'],
+  ['12345', 'phone_invalid'],
+  ['0900 8844', 'phone_invalid'],
+  ['030 123 4567', '+31301234567'],
   ['06-1234567', 'phone_invalid'],
   ['06-123456789', 'phone_invalid'],
 ] as const)('phone number "%s" gives %s', ([text, result]) => {
@@ -72,7 +74,8 @@ test.for([
   expect(read(parsePotName(text))).toBe(result);
 });
 
-test('pot names are compared without case', () => {
+test('pot names are compared without case and invisible marks', () => {
+  expect(potNameKey('Trip ✈\uFE0F')).toBe(potNameKey('Trip ✈'));
   expect(potNameKey('STRASSE É')).toBe(potNameKey('straße é'));
 });
 

@@ -1,7 +1,9 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { euCountries } from './countries.ts';
 import { accept, reject, type Parsed } from './parsed.ts';
 import { tidy } from './text.ts';
+
+const PERSONAL_NUMBER = /MOBILE|FIXED_LINE|VOIP/u;
 
 /** Reads a Dutch or EU phone number into E.164. Without a country code it is Dutch. */
 export function parsePhone(text: string): Parsed<string> {
@@ -11,6 +13,7 @@ export function parsePhone(text: string): Parsed<string> {
   const phone = parsePhoneNumberFromString(typed, 'NL');
   if (!phone?.isValid()) return reject('phone_invalid');
   if (!phone.country || !euCountries.has(phone.country)) return reject('phone_outside_eu');
+  if (!PERSONAL_NUMBER.test(phone.getType() ?? '')) return reject('phone_invalid');
 
   return accept(phone.number);
 }

@@ -37,9 +37,11 @@ export function parsePotName(text: string): Parsed<string> {
   return parseLine(text, limits.potNameLength, 'pot_name_too_long');
 }
 
-/** Equal for two pot names that differ only in case. The detour folds "ß" and "SS" together. */
+/** Equal for two pot names that look alike but for case. The detour makes "ß" match "SS". */
 export function potNameKey(name: string): string {
-  return name.toUpperCase().toLowerCase().normalize('NFC');
+  const visible = name.replace(/\p{Default_Ignorable_Code_Point}/gu, '').trim();
+
+  return visible.toUpperCase().toLowerCase().normalize('NFC');
 }
 
 /** The name of a person, a business, a street or a town. */

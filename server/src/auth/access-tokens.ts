@@ -1,4 +1,5 @@
 import { createSigner, createVerifier } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
 import { SECOND_MS, type Clock } from '../clock.ts';
 
 const LIFETIME_SECONDS = 10 * 60;
@@ -27,17 +28,16 @@ export function createAccessTokenSigner(secret: string, clock: Clock): AccessTok
 }
 
 export function createTokenVerifier(secret: string, clock: Clock): TokenVerifier {
-  const verify = createVerifier({
-    key: secret,
-    algorithms: ['HS256'],
-    cache: REMEMBERED_TOKENS,
-    // It would judge expiry by the system's clock, not the bank's.
-    ignoreExpiration: true,
+  // fast-jwt would judge expiry by the system's clock, not the bank's.
+  const verify = createVerifier({ key: secret, algorithms: ['HS256'], ignoreExpiration: true });
+  const verified = new LRUCache<string, Claims>({
+    max: REMEMBERED_TOKENS,
+    memoMethod: (token) => verify(token) as Claims,
   });
 
   return (token) => {
     try {
-      const { sub, sid, exp } = verify(token) as Claims;
+      const { sub, sid, exp } = verified.memo(token);
       return exp > epochSeconds(clock) ? { authUid: sub, phoneId: sid } : undefined;
     } catch {
       return undefined;

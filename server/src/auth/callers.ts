@@ -2,12 +2,10 @@ import { Refusal } from '@pots/contract';
 import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
-import type { TokenVerifier } from './access-tokens.ts';
+import type { TokenSubject } from './access-tokens.ts';
 
 /** The signed-in phone behind a request. */
-export interface Caller {
-  phoneId: string;
-  authUid: string;
+export interface Caller extends TokenSubject {
   passcodeKey: string | null;
   biometricKey: string | null;
   badSignatures: number;
@@ -17,9 +15,10 @@ export interface Caller {
 
 export type AccountHolder = Caller & { accountId: string };
 
-export type Authenticate = (authorization: string | undefined) => Promise<Caller>;
+/** Refuses a phone that has been revoked. */
+export type LoadCaller = (subject: TokenSubject) => Promise<Caller>;
 
-export function createAuthenticator(db: Database, verifyToken: TokenVerifier): Authenticate {
+export function createCallerLoader(db: Database): LoadCaller {
   // Never cached, so that revoking holds from the next request. Those that arrive together share
   // one query.
   const callers = new DataLoader((phoneIds: readonly string[]) => loadCallers(db, phoneIds), {
@@ -28,11 +27,9 @@ export function createAuthenticator(db: Database, verifyToken: TokenVerifier): A
     batchScheduleFn: setImmediate,
   });
 
-  return async (authorization) => {
-    const token = authorization?.match(/^Bearer (.+)$/iu)?.[1];
-    const subject = token && verifyToken(token);
-    const caller = subject && (await callers.load(subject.phoneId));
-    if (!caller || caller.authUid !== subject.authUid) throw new Refusal('unauthenticated');
+  return async ({ phoneId, authUid }) => {
+    const caller = await callers.load(phoneId);
+    if (caller?.authUid !== authUid) throw new Refusal('unauthenticated');
 
     return caller;
   };

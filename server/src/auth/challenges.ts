@@ -3,15 +3,12 @@ import { limits, Refusal, type Language } from '@pots/contract';
 import { sql } from 'kysely';
 import type { Bank } from '../bank.ts';
 import { after, before, HOUR_MS, MINUTE_MS } from '../clock.ts';
-import type { Database } from '../db/database.ts';
 import type { ChallengeIntent } from '../db/tables.ts';
-import type { Letter } from '../mail/mailer.ts';
 import { alreadyRegisteredLetter, codeLetter } from './letters.ts';
+import { mailCode } from './mail-code.ts';
 import { randomToken } from './random-token.ts';
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
-// Without this bound, five tries a code would stop nobody who can ask for new codes.
-const CODES_PER_HOUR = 10;
 
 /** Something that happens only once its owner has typed the code that we e-mail. */
 export interface Challenge {
@@ -22,18 +19,13 @@ export interface Challenge {
 
 export async function startChallenge(bank: Bank, challenge: Challenge): Promise<string> {
   const id = randomUUID();
-  const { letter, ...code } = newCode(bank, id, challenge);
+  const code = await mailNewCode(bank, id, challenge);
 
-  await bank.db.transaction().execute(async (transaction) => {
-    await refuseTooManyCodes(bank, transaction, challenge);
-    await transaction
-      .insertInto('challenges')
-      .values({ id, ...challenge, ...code, createdAt: bank.clock.now() })
-      .execute();
-  });
+  await bank.db
+    .insertInto('challenges')
+    .values({ id, ...challenge, ...code, createdAt: bank.clock.now() })
+    .execute();
 
-  // Not through the outbox, which would store the code.
-  await bank.mailer.send(challenge.email, letter);
   return id;
 }
 
@@ -44,21 +36,15 @@ export async function renewChallenge(bank: Bank, id: string): Promise<void> {
     .where('id', '=', id)
     .where('usedAt', 'is', null)
     .where('createdAt', '>', before(bank.clock.now(), HOUR_MS))
-    .executeTakeFirst();
-  if (!challenge) throw new Refusal('code_expired');
+    .executeTakeFirstOrThrow(() => new Refusal('code_expired'));
 
-  const { letter, ...code } = newCode(bank, id, challenge);
+  const code = await mailNewCode(bank, id, challenge);
 
-  await bank.db.transaction().execute(async (transaction) => {
-    await refuseTooManyCodes(bank, transaction, challenge);
-    await transaction
-      .updateTable('challenges')
-      .set((column) => ({ ...code, tries: 0, sends: column('sends', '+', 1) }))
-      .where('id', '=', id)
-      .execute();
-  });
-
-  await bank.mailer.send(challenge.email, letter);
+  await bank.db
+    .updateTable('challenges')
+    .set({ ...code, tries: 0 })
+    .where('id', '=', id)
+    .execute();
 }
 
 /** Counts the try and uses the code up in one statement, so guesses at once gain nothing. */
@@ -85,21 +71,22 @@ export async function passChallenge(bank: Bank, id: string, code: string): Promi
   return challenge;
 }
 
-function newCode(
+async function mailNewCode(
   bank: Bank,
   id: string,
-  { intent, language }: Challenge,
-): { codeHash: string; expiresAt: Date; letter: Letter } {
-  const expiresAt = after(bank.clock.now(), CODE_LIFETIME_MS);
-
-  // To the caller this looks like any other challenge, but no code passes it.
-  if (intent.purpose === 'register' && intent.isKnownAddress) {
-    return { codeHash: randomToken(), expiresAt, letter: alreadyRegisteredLetter[language] };
-  }
-
+  { email, language, intent }: Challenge,
+): Promise<{ codeHash: string; expiresAt: Date }> {
   const code = String(randomInt(10 ** limits.codeDigits)).padStart(limits.codeDigits, '0');
 
-  return { codeHash: hashCode(bank, id, code), expiresAt, letter: codeLetter(code)[language] };
+  // To the caller this looks like any other challenge, but no code passes it.
+  const isDecoy = intent.purpose === 'register' && intent.isKnownAddress;
+  const letter = isDecoy ? alreadyRegisteredLetter : codeLetter(code);
+  await mailCode(bank, { email, purpose: intent.purpose }, letter[language]);
+
+  return {
+    codeHash: isDecoy ? randomToken() : hashCode(bank, id, code),
+    expiresAt: after(bank.clock.now(), CODE_LIFETIME_MS),
+  };
 }
 
 /** Keyed, because a plain hash of six digits hides nothing. */
@@ -107,24 +94,4 @@ function hashCode({ settings }: Bank, id: string, code: string): string {
   return createHmac('sha256', settings.tokenSecret)
     .update(`code ${id} ${code}`)
     .digest('base64url');
-}
-
-async function refuseTooManyCodes(
-  { clock }: Bank,
-  transaction: Database,
-  { email, intent }: Challenge,
-): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${email}, 0))`.execute(transaction);
-
-  // Counted by purpose, so a stranger who keeps registering an address cannot block its log-in.
-  const recent = await transaction
-    .selectFrom('challenges')
-    .select('sends')
-    .where('email', '=', email)
-    .where('createdAt', '>', before(clock.now(), HOUR_MS))
-    .where(sql`intent ->> 'purpose'`, '=', intent.purpose)
-    .execute();
-
-  const sent = recent.reduce((total, { sends }) => total + sends, 0);
-  if (sent >= CODES_PER_HOUR) throw new Refusal('too_many_codes');
 }

@@ -1,5 +1,5 @@
 import { publicKeyOf, randomSecret, signRequest } from '@pots/contract';
-import { ending, landlord, test } from '@pots/dev-server/testing';
+import { ending, endings, landlord, test, times } from '@pots/dev-server/testing';
 import { expect } from 'vitest';
 
 test.beforeEach(({ bank, anna }) => bank.payIn(anna, { amountCents: 100_00 }));
@@ -55,6 +55,26 @@ test('five wrong passcodes in a row revoke the phone, and a right one starts the
 
   for (let wrong = 0; wrong < 5; wrong += 1) expect(await pay('00000')).toBe('bad_signature');
   expect(await pay()).toBe('refresh_refused');
+});
+
+test('guesses that come at once are counted one by one', async ({ anna, main }) => {
+  const guess = (passcode: number) =>
+    anna.transfer({ ...landlord, potId: main.id, amountCents: 1, passcode: String(passcode) });
+
+  const guesses = await endings(times(20, guess));
+
+  expect(guesses.filter((answer) => answer === 'bad_signature')).toHaveLength(5);
+});
+
+test('sending an old payment again does not start the count anew', async ({ anna, main }) => {
+  const paid = { ...landlord, potId: main.id, amountCents: 1, idempotencyKey: crypto.randomUUID() };
+
+  for (let wrong = 0; wrong < 5; wrong += 1) {
+    await anna.transfer(paid);
+    await ending(anna.transfer({ ...paid, passcode: '00000' }));
+  }
+
+  expect(await ending(anna.overview())).toBe('refresh_refused');
 });
 
 test('a phone’s first key takes that phone’s refresh token, and cannot be replaced with it', async ({

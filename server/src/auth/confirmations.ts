@@ -1,6 +1,7 @@
 import { verify } from 'node:crypto';
 import { promisify } from 'node:util';
-import { limits, Refusal } from '@pots/contract';
+import { canonicalRequest, limits, Refusal, type EndpointName } from '@pots/contract';
+import AsyncLock from 'async-lock';
 import { sql } from 'kysely';
 import type { Bank } from '../bank.ts';
 import type { Caller } from './callers.ts';
@@ -8,27 +9,57 @@ import type { Caller } from './callers.ts';
 // The callback form runs off the main thread.
 const verifyInThreadPool = promisify(verify);
 
-/** Passes only a request that this phone's passcode or biometrics signed. */
-export async function checkConfirmation(
+// Guesses that arrive together would otherwise all be judged before the first is counted.
+const phoneTurns = new AsyncLock();
+
+export interface SignedRequest {
+  name: EndpointName;
+  /** As it was sent, before any rule was applied. */
+  input: { idempotencyKey?: string };
+  signature: string | undefined;
+}
+
+/** Returns the caller only if their passcode or biometrics signed this very request. */
+export function confirmedCaller(
   bank: Bank,
-  caller: Caller,
-  request: string,
-  signature: string | undefined,
+  { phoneId, loadCaller }: { phoneId: string; loadCaller: () => Promise<Caller> },
+  { name, input, signature }: SignedRequest,
+): Promise<Caller> {
+  return phoneTurns.acquire(phoneId, async () => {
+    const caller = await loadCaller();
+    if (!signature) throw new Refusal('bad_signature');
+
+    if (!(await isSignedBy(caller, canonicalRequest(name, input), signature))) {
+      await countBadSignature(bank, caller);
+      throw new Refusal('bad_signature');
+    }
+
+    if (caller.badSignatures > 0 && input.idempotencyKey) {
+      await forgiveBadSignatures(bank, caller, input.idempotencyKey);
+    }
+
+    return caller;
+  });
+}
+
+/** Only for a key that is new: anyone who has seen an old request can send that again. */
+async function forgiveBadSignatures(
+  { db }: Bank,
+  { phoneId, accountId }: Caller,
+  key: string,
 ): Promise<void> {
-  if (!signature) throw new Refusal('bad_signature');
+  const earlierUse = db
+    .selectFrom('idempotencyKeys')
+    .select('key')
+    .where('accountId', '=', accountId)
+    .where('key', '=', key);
 
-  if (!(await isSignedBy(caller, request, signature))) {
-    await countBadSignature(bank, caller);
-    throw new Refusal('bad_signature');
-  }
-
-  if (caller.badSignatures > 0) {
-    await bank.db
-      .updateTable('phones')
-      .set({ badSignatures: 0 })
-      .where('id', '=', caller.phoneId)
-      .execute();
-  }
+  await db
+    .updateTable('phones')
+    .set({ badSignatures: 0 })
+    .where('id', '=', phoneId)
+    .where((where) => where.not(where.exists(earlierUse)))
+    .execute();
 }
 
 async function isSignedBy(caller: Caller, request: string, signature: string): Promise<boolean> {

@@ -4,8 +4,9 @@ import { before, HOUR_MS } from '../clock.ts';
 export async function forgetExpiredSignIns({ db, clock }: Bank): Promise<void> {
   const now = clock.now();
 
-  // For an hour, an expired challenge can be renewed and counts towards the limit on codes.
+  // For an hour, an expired challenge can still be renewed.
   await db.deleteFrom('challenges').where('expiresAt', '<', before(now, HOUR_MS)).execute();
+  await db.deleteFrom('sentCodes').where('sentAt', '<', before(now, HOUR_MS)).execute();
   await db.deleteFrom('operatorSessions').where('expiresAt', '<', now).execute();
   await db.deleteFrom('operatorInvitations').where('expiresAt', '<', now).execute();
 }

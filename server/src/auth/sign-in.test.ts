@@ -1,6 +1,7 @@
 import { ending, endings, test, times } from '@pots/dev-server/testing';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../clock.ts';
+import { Overloaded } from '../overloaded.ts';
 
 const newcomer = () => ({
   email: `${crypto.randomUUID()}@example.com`,
@@ -62,6 +63,19 @@ test('an address gets ten codes an hour, and registering it does not block its l
 
   await bank.advanceBy(HOUR_MS);
   expect(await ending(bank.api.register(stranger))).toBe('ok');
+});
+
+test('a mail outage uses up no codes, and leaves the last one good', async ({ bank }) => {
+  const credentials = newcomer();
+  const challenge = await bank.api.register(credentials);
+
+  const outage = vi.spyOn(bank.server.bank.mailer, 'send').mockRejectedValue(new Overloaded());
+  for (let attempt = 0; attempt < 11; attempt += 1)
+    expect(await ending(bank.api.resendCode(challenge))).toBe('NoAnswer');
+  outage.mockRestore();
+
+  const code = bank.mailbox.codeFor(credentials.email);
+  expect(await ending(bank.api.confirmCode({ ...challenge, code }))).toBe('ok');
 });
 
 test('no answer reveals that an address is known', async ({ bank, anna }) => {

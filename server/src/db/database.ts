@@ -16,6 +16,9 @@ export function openPool(url: string, log: Logger, config?: PoolConfig): Pool {
   const pool = new Pool({
     connectionString: url,
     connectionTimeoutMillis: 10 * SECOND_MS,
+    keepAlive: true,
+    // So that a server which vanishes half-way keeps no account locked.
+    idle_in_transaction_session_timeout: 60 * SECOND_MS,
     types: parsers,
     ...config,
   });

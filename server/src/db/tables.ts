@@ -23,11 +23,11 @@ export interface Tables {
     intent: ChallengeIntent;
     codeHash: string;
     tries: Generated<number>;
-    sends: Generated<number>;
     createdAt: Date;
     expiresAt: Date;
     usedAt: Date | null;
   };
+  sentCodes: { id: string; email: string; purpose: string; sentAt: Date };
   phones: {
     id: string;
     authUid: string;
@@ -113,7 +113,7 @@ export interface Tables {
     id: string;
     accountId: string;
     potId: string;
-    type: TransactionType;
+    task: string;
   };
   entries: {
     id: string;

@@ -7,6 +7,7 @@ interface Exception {
     | 'unknown_payment'
     | 'contradicting_incoming_transfer'
     | 'unreturnable_transfer'
+    | 'money_in_closed_account'
     | 'unplaced_topup';
   /** The id of what it is about. A kind is listed once for each reference. */
   reference: string;

@@ -1,5 +1,4 @@
 import {
-  canonicalRequest,
   endpointNames,
   endpoints,
   hasBody,
@@ -9,9 +8,10 @@ import {
   type Endpoint,
   type EndpointName,
 } from '@pots/contract';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Authenticate, Caller } from '../auth/callers.ts';
-import { checkConfirmation } from '../auth/confirmations.ts';
+import type { FastifyInstance, FastifyRequest, onRequestHookHandler } from 'fastify';
+import type { TokenSubject, TokenVerifier } from '../auth/access-tokens.ts';
+import type { Caller, LoadCaller } from '../auth/callers.ts';
+import { confirmedCaller } from '../auth/confirmations.ts';
 import type { Bank } from '../bank.ts';
 import type { Handlers } from './handler.ts';
 import { checked } from './problems.ts';
@@ -19,7 +19,8 @@ import { checked } from './problems.ts';
 interface Api {
   bank: Bank;
   handlers: Handlers;
-  authenticate: Authenticate;
+  tokenVerifier: TokenVerifier;
+  loadCaller: LoadCaller;
 }
 
 interface ApiRequest {
@@ -30,7 +31,7 @@ interface ApiRequest {
 
 /** Serves the contract's endpoint table. */
 export async function apiRoutes(http: FastifyInstance, api: Api): Promise<void> {
-  http.decorateRequest('caller');
+  http.decorateRequest('subject');
   http.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_, body, done) =>
     done(null, body),
   );
@@ -40,10 +41,11 @@ export async function apiRoutes(http: FastifyInstance, api: Api): Promise<void> 
 
 function addRoute(
   http: FastifyInstance,
-  { bank, handlers, authenticate }: Api,
+  { bank, handlers, tokenVerifier, loadCaller }: Api,
   name: EndpointName,
 ): void {
   const endpoint: Endpoint = endpoints[name];
+  const isOpen = endpoint.access === 'anyone';
   // The checks below establish what the handler's own type asks for.
   const handle = handlers[name] as (
     bank: Bank,
@@ -51,36 +53,50 @@ function addRoute(
     caller?: Caller,
   ) => Promise<unknown>;
 
+  async function admit(subject: TokenSubject): Promise<Caller> {
+    const caller = await loadCaller(subject);
+    if (endpoint.access === 'accountHolder' && !caller.accountId) throw new Refusal('not_approved');
+
+    return caller;
+  }
+
+  function callerOf(request: FastifyRequest<ApiRequest>, input: object): Promise<Caller> {
+    const subject = request.getDecorator<TokenSubject>('subject');
+    if (!endpoint.signed) return admit(subject);
+
+    const phone = { phoneId: subject.phoneId, loadCaller: () => admit(subject) };
+    return confirmedCaller(bank, phone, {
+      name,
+      input,
+      signature: request.headers[SIGNATURE_HEADER],
+    });
+  }
+
   http.route<ApiRequest>({
     method: endpoint.method,
     url: endpoint.path,
     bodyLimit: endpoint.uploadField ? limits.photoBytes : limits.jsonBytes,
-
-    // Before the body is read, so that a stranger cannot make us take in an upload.
-    async onRequest(request) {
-      if (endpoint.access === 'anyone') return;
-
-      const caller = await authenticate(request.headers.authorization);
-      if (endpoint.access === 'accountHolder' && !caller.accountId) {
-        throw new Refusal('not_approved');
-      }
-
-      request.setDecorator('caller', caller);
-    },
+    onRequest: isOpen ? [] : requireToken(tokenVerifier),
 
     async handler(request) {
-      const caller = request.getDecorator<Caller>('caller');
       const sent = sentInput(endpoint, request);
       const input = checked(endpoint.input, sent);
 
-      if (endpoint.signed) {
-        const signature = request.headers[SIGNATURE_HEADER];
-        await checkConfirmation(bank, caller, canonicalRequest(name, sent), signature);
-      }
-
-      return handle(bank, input, caller);
+      return handle(bank, input, isOpen ? undefined : await callerOf(request, sent));
     },
   });
+}
+
+/** Runs before the body is read, so that a stranger cannot make us take in an upload. */
+function requireToken(verify: TokenVerifier): onRequestHookHandler {
+  return (request, _reply, done) => {
+    const token = request.headers.authorization?.match(/^Bearer (.+)$/iu)?.[1];
+    const subject = token && verify(token);
+    if (!subject) return done(new Refusal('unauthenticated'));
+
+    request.setDecorator('subject', subject);
+    done();
+  };
 }
 
 function sentInput(endpoint: Endpoint, request: FastifyRequest<ApiRequest>): object {

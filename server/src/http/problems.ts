@@ -1,7 +1,7 @@
 import { limits, Refusal } from '@pots/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
-import { Overloaded } from '../ledger/group-commit.ts';
+import { Overloaded } from '../overloaded.ts';
 
 /** The input as the schema reads it, or a refusal that names each faulty field. */
 export function checked<Schema extends z.ZodType>(

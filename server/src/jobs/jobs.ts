@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 
 export const taskNames = [
   'send-transfers',
+  'deliver-transfers',
   'return-transfers',
   'recheck-topups',
   'send-mail',

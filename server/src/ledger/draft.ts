@@ -1,7 +1,7 @@
 import type { Day, Receipt, Transaction } from '@pots/contract';
 import type { TaskName } from '../jobs/jobs.ts';
 import type { Account, LivePot, Owned } from './account.ts';
-import type { Command } from './commands.ts';
+import type { Command, Hold } from './commands.ts';
 import { decide } from './decide.ts';
 import { refuse, type Booking, type Context, type Decision, type Refused } from './decision.ts';
 import type { Entry, Posting } from './entry.ts';
@@ -9,17 +9,26 @@ import { refusalOfRepeat, type KeyResult, type Once } from './once.ts';
 
 export type Outcome = { ok: true; receipt: Receipt } | Refused;
 
+interface PendingPayment {
+  id: string;
+  potId: string;
+  task: TaskName;
+  dueAt: string;
+}
+
+interface EntryRow {
+  id: string;
+  transactionId: string;
+  kind: string;
+  createdAt: string;
+}
+
 /** A batch in memory: it runs commands one after another, and collects what must be written. */
 export class Draft {
   readonly transactions = new Map<string, Owned<Transaction>>();
-  readonly newPendingPayments = new Map<string, Owned<Transaction>>();
+  readonly newPendingPayments = new Map<string, Owned<PendingPayment>>();
   readonly endedPendingPayments: string[] = [];
-  readonly entries: Owned<{
-    id: string;
-    transactionId: string;
-    kind: string;
-    createdAt: string;
-  }>[] = [];
+  readonly entries: Owned<EntryRow>[] = [];
   readonly postings: Owned<Posting & { entryId: string; day: Day }>[] = [];
   readonly keyResults: Owned<KeyResult>[] = [];
   readonly changedPots = new Set<LivePot>();
@@ -64,22 +73,30 @@ export class Draft {
     for (const entry of entries) this.#post(account, entry, command.kind, transactions[0].id);
 
     this.changedAccounts.add(Object.assign(account, spending));
-    if (command.kind === 'hold') this.tasks.add(command.task);
+    if (command.kind === 'hold') this.#followUp(account, transactions[0], command);
+  }
+
+  #followUp(account: Account, { id, potId }: Transaction, { task }: Hold): void {
+    this.newPendingPayments.set(id, {
+      id,
+      accountId: account.id,
+      potId,
+      task,
+      dueAt: this.#context.now,
+    });
+    this.tasks.add(task);
   }
 
   #save(account: Account, transaction: Transaction): void {
-    const row = { ...transaction, accountId: account.id };
-    const wasPending = account.transactions.get(row.id)?.state === 'pending';
-    const isPending = row.state === 'pending';
+    const { id, state } = transaction;
 
-    if (isPending && !wasPending) this.newPendingPayments.set(row.id, row);
-    if (wasPending && !isPending) {
-      this.newPendingPayments.delete(row.id);
-      this.endedPendingPayments.push(row.id);
+    if (account.transactions.get(id)?.state === 'pending' && state !== 'pending') {
+      this.newPendingPayments.delete(id);
+      this.endedPendingPayments.push(id);
     }
 
-    account.transactions.set(row.id, transaction);
-    this.transactions.set(row.id, row);
+    account.transactions.set(id, transaction);
+    this.transactions.set(id, { ...transaction, accountId: account.id });
   }
 
   #post(account: Account, entry: Entry, kind: string, transactionId: string): void {

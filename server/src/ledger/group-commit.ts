@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import type { Logger } from 'pino';
+import { Overloaded } from '../overloaded.ts';
 import type { Outcome } from './draft.ts';
 import type { Submission, WhenLocked } from './load-accounts.ts';
 
@@ -12,8 +13,6 @@ const UNANSWERED_COMMANDS = 10_000;
 
 type Commit = (batch: Submission[], whenLocked: WhenLocked) => Promise<(Outcome | undefined)[]>;
 type Ticket = Submission & { answer: PromiseWithResolvers<Outcome> };
-
-export class Overloaded extends Error {}
 
 /**
  * Lets commands that arrive together share a database transaction. There is no timer: whatever

@@ -1,6 +1,6 @@
 import { Refusal, type Receipt } from '@pots/contract';
 import type { Logger } from 'pino';
-import type { Clock } from '../clock.ts';
+import { SECOND_MS, type Clock } from '../clock.ts';
 import { openPool } from '../db/database.ts';
 import type { Jobs } from '../jobs/jobs.ts';
 import type { Command } from './commands.ts';
@@ -35,6 +35,8 @@ export function openLedger(
     application_name: 'pots-ledger',
     max: LANES + SIDE_LANES,
     pipeline: true,
+    // A connection that has gone silent must give its lane back.
+    query_timeout: 15 * SECOND_MS,
     options: CONNECTION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
 

@@ -26,9 +26,9 @@ const WRITES: Write[] = [
   {
     rows: (draft) => [...draft.newPendingPayments.values()],
     sql: `
-      insert into pending_payments (id, account_id, pot_id, type, due_at)
+      insert into pending_payments (id, account_id, pot_id, task, due_at)
       select * from json_to_recordset($rows) as (
-        id uuid, "accountId" uuid, "potId" uuid, type transaction_type, "createdAt" timestamptz)`,
+        id uuid, "accountId" uuid, "potId" uuid, task text, "dueAt" timestamptz)`,
   },
   {
     rows: (draft) => draft.endedPendingPayments,

@@ -2,9 +2,11 @@ import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from 'node:cr
 import { limits, Refusal } from '@pots/contract';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
+import { Overloaded } from '../overloaded.ts';
 import type { Settings } from '../settings.ts';
 
 const LONGEST_SIDE_PIXELS = 2400;
+const WAITING_PHOTOS = 16;
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
@@ -18,6 +20,7 @@ const oneAtATime = pLimit(1);
 
 /** Decodes and encodes a photo afresh, which leaves its location and other metadata behind. */
 export async function toCleanJpeg(photo: Uint8Array): Promise<Buffer> {
+  if (oneAtATime.pendingCount >= WAITING_PHOTOS) throw new Overloaded('Too many photos at once');
   if (photo.length === 0) refuseAsUnreadable();
   const image = sharp(photo, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
 

@@ -1,6 +1,6 @@
 import { limits } from '@pots/contract';
 import { z } from 'zod';
-import type { CallOptions } from './call-options.ts';
+import type { CallOptions } from './call-provider.ts';
 import { providerId } from './provider-id.ts';
 
 export interface OutgoingTransfer {

@@ -1,4 +1,4 @@
-import type { CallOptions } from './call-options.ts';
+import type { CallOptions } from './call-provider.ts';
 
 export interface IdealAmount {
   currency: string;

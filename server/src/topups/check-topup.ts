@@ -6,11 +6,14 @@ import type { Tables } from '../db/tables.ts';
 import { listForOperators } from '../exceptions/exceptions.ts';
 import { attemptEach, takeDueRows } from '../jobs/due-work.ts';
 import { oncePerEvent } from '../ledger/once.ts';
-import { withinTimeout } from '../providers/call-options.ts';
+import { callProvider } from '../providers/call-provider.ts';
 import type { IdealAmount } from '../providers/ideal-provider.ts';
 
 // Providers have been known to report "expired" first and "paid" afterwards.
 const SECOND_THOUGHTS_MS = 7 * DAY_MS;
+
+/** Once a top-up has one of these, nothing that the provider says changes it. */
+export const SETTLED_STATUSES = ['paid', 'under_review'] as const;
 
 export type TopupRow = Selectable<Tables['topups']>;
 type Progress = Updateable<Tables['topups']>;
@@ -38,7 +41,7 @@ async function checkTopup(bank: Bank, topup: TopupRow): Promise<TopupRow> {
     .updateTable('topups')
     .set(progress)
     .where('id', '=', topup.id)
-    .where('status', '<>', 'paid')
+    .where('status', 'not in', SETTLED_STATUSES)
     .execute();
 
   return bank.db
@@ -49,11 +52,11 @@ async function checkTopup(bank: Bank, topup: TopupRow): Promise<TopupRow> {
 }
 
 async function askProvider(bank: Bank, topup: TopupRow): Promise<Progress> {
-  if (!bank.providers.ideal) throw new Error('No iDEAL provider is configured');
+  const { ideal } = bank.providers;
+  if (!ideal) throw new Error('No iDEAL provider is configured');
 
-  const { status, amount } = await bank.providers.ideal.getPayment(
-    topup.paymentId,
-    withinTimeout(),
+  const { status, amount } = await callProvider((options) =>
+    ideal.getPayment(topup.paymentId, options),
   );
 
   if (status === 'paid') return credit(bank, topup, amount);

@@ -16,7 +16,7 @@ import { withAccountLock } from '../ledger/account-lock.ts';
 import { claimKey } from '../ledger/claim-key.ts';
 import { oncePerRequest, refusalOfRepeat } from '../ledger/once.ts';
 import { livePots } from '../pots/live-pots.ts';
-import { withinTimeout } from '../providers/call-options.ts';
+import { callProvider } from '../providers/call-provider.ts';
 import { tryCheckTopup, type TopupRow } from './check-topup.ts';
 import { TOPUP_WEBHOOK_PATH } from './webhook.ts';
 
@@ -112,17 +112,19 @@ async function startTopup(
 }
 
 async function createPayment(
-  { providers, settings, log }: Bank,
+  { providers: { ideal }, settings, log }: Bank,
   amountCents: number,
 ): Promise<{ id: string; checkoutUrl: string }> {
-  if (!providers.ideal) throw new Refusal('topup_unavailable');
+  if (!ideal) throw new Refusal('topup_unavailable');
 
   try {
-    return await providers.ideal.createPayment(
-      { currency: 'EUR', value: centsToDecimal(amountCents) },
-      settings.appReturnUrl,
-      settings.publicUrl + TOPUP_WEBHOOK_PATH,
-      withinTimeout(),
+    return await callProvider((options) =>
+      ideal.createPayment(
+        { currency: 'EUR', value: centsToDecimal(amountCents) },
+        settings.appReturnUrl,
+        settings.publicUrl + TOPUP_WEBHOOK_PATH,
+        options,
+      ),
     );
   } catch (err) {
     log.warn({ err }, 'the iDEAL provider created no payment');

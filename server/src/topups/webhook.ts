@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Bank } from '../bank.ts';
 import { checked } from '../http/problems.ts';
 import { providerId } from '../providers/provider-id.ts';
-import { tryCheckTopup } from './check-topup.ts';
+import { SETTLED_STATUSES, tryCheckTopup } from './check-topup.ts';
 
 export const TOPUP_WEBHOOK_PATH = '/webhooks/ideal';
 
@@ -19,7 +19,7 @@ export async function topupWebhook(http: FastifyInstance, { bank }: { bank: Bank
       .selectFrom('topups')
       .selectAll()
       .where('paymentId', '=', checked(webhookSchema, body).id)
-      .where('status', 'not in', ['paid', 'under_review'])
+      .where('status', 'not in', SETTLED_STATUSES)
       .executeTakeFirst();
 
     if (topup) await tryCheckTopup(bank, topup);

@@ -1,4 +1,4 @@
-import type { TransactionState } from '@pots/contract';
+import type { AccountState, TransactionState } from '@pots/contract';
 import type { Bank } from '../bank.ts';
 import { listForOperators } from '../exceptions/exceptions.ts';
 import type { Command } from '../ledger/commands.ts';
@@ -17,30 +17,40 @@ const AGREEING_STATES: Record<TransferOutcome['state'], TransactionState[]> = {
 export async function recordOutcome(bank: Bank, outcome: TransferOutcome): Promise<void> {
   const reference = outcome.txId;
 
-  const accountId = await findPayingAccount(bank, outcome.txId);
-  if (!accountId) {
+  const payer = await findPayer(bank, outcome.txId);
+  if (!payer) {
     const detail = `Clearing reports "${outcome.state}" for a transfer that we never sent it.`;
     return listForOperators(bank, { kind: 'unknown_payment', reference, detail });
   }
 
+  const { accountId } = payer;
   const { transaction } = await bank.ledger.book(accountId, commandFor(outcome));
 
   if (!AGREEING_STATES[outcome.state].includes(transaction.state)) {
     const detail = `Clearing reports "${outcome.state}" for a transfer that is ${transaction.state}.`;
     await listForOperators(bank, { kind: 'contradicting_outcome', reference, accountId, detail });
   }
+
+  if (payer.state === 'closed' && transaction.failureReason) {
+    const detail = 'A transfer came back after its account was closed.';
+    await listForOperators(bank, { kind: 'money_in_closed_account', reference, accountId, detail });
+  }
 }
 
-async function findPayingAccount(bank: Bank, id: string): Promise<string | undefined> {
+async function findPayer(
+  bank: Bank,
+  id: string,
+): Promise<{ accountId: string; state: AccountState } | undefined> {
   const transfer = await bank.db
     .selectFrom('transactions')
-    .select(['accountId', 'counterpartyIban'])
-    .where((where) => where.and({ id, type: 'transfer_out' }))
+    .innerJoin('accounts', 'accounts.id', 'accountId')
+    .select(['accountId', 'accounts.state', 'counterpartyIban'])
+    .where((where) => where.and({ 'transactions.id': id, type: 'transfer_out' }))
     .executeTakeFirst();
 
   const wentToClearing = transfer?.counterpartyIban && !isOurIban(bank, transfer.counterpartyIban);
 
-  return wentToClearing ? transfer.accountId : undefined;
+  return wentToClearing ? transfer : undefined;
 }
 
 function commandFor({ txId: transactionId, state, reasonCode }: TransferOutcome): Command {

@@ -5,7 +5,7 @@ import type { Tables } from '../db/tables.ts';
 import { listForOperators } from '../exceptions/exceptions.ts';
 import { attemptEach, takeDueRows } from '../jobs/due-work.ts';
 import { bookBankEntry } from '../ledger/bank-entry.ts';
-import { withinTimeout } from '../providers/call-options.ts';
+import { callProvider } from '../providers/call-provider.ts';
 import type { TransferReturn } from '../providers/clearing.ts';
 
 type Unplaced = Selectable<Tables['incomingTransfers']>;
@@ -49,7 +49,9 @@ async function sendBack(bank: Bank, transfer: Unplaced): Promise<void> {
   const { id, returnCode: reasonCode } = transfer;
   if (!clearing || !reasonCode) throw new Error('A return needs a clearing provider and a code');
 
-  const { returned } = await clearing.returnTransfer({ id, reasonCode }, withinTimeout());
+  const { returned } = await callProvider((options) =>
+    clearing.returnTransfer({ id, reasonCode }, options),
+  );
 
   await (returned ? bookReturn(bank, transfer) : leaveToOperators(bank, transfer));
 }

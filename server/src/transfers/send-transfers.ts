@@ -1,28 +1,35 @@
+import { limits } from '@pots/contract';
 import { sql, type NotNull } from 'kysely';
 import type { Bank } from '../bank.ts';
 import { attemptEach, takeDueRows } from '../jobs/due-work.ts';
+import type { TaskName } from '../jobs/jobs.ts';
 import { oncePerEvent } from '../ledger/once.ts';
-import { withinTimeout } from '../providers/call-options.ts';
+import { callProvider } from '../providers/call-provider.ts';
 import type { OutgoingTransfer } from '../providers/clearing.ts';
 import { creditPayee } from './credit-payee.ts';
-import { isOurIban } from './our-ibans.ts';
 import { failureReasonOf } from './reason-codes.ts';
 
 type PendingTransfer = Omit<OutgoingTransfer, 'txId'> & { id: string; accountId: string };
 
-/** Hands pending transfers on, and again for as long as their outcome stays out. */
-export async function sendDueTransfers(bank: Bank): Promise<void> {
-  for await (const due of takeDueRows(bank, 'pendingPayments', sql`type = 'transfer_out'`)) {
-    const transfers = await loadTransfers(
-      bank,
-      due.map(({ id }) => id),
-    );
+/** Hands pending transfers to clearing, and again for as long as their outcome stays out. */
+export function sendDueTransfers(bank: Bank): Promise<void> {
+  return forEachDueTransfer(bank, 'send-transfers', handToClearing);
+}
 
-    await attemptEach(bank, transfers, (transfer) =>
-      isOurIban(bank, transfer.payeeIban)
-        ? deliverOurselves(bank, transfer)
-        : handToClearing(bank, transfer),
-    );
+/** Between two of our customers. A task of its own, so that slow clearing does not hold it up. */
+export function deliverDueTransfers(bank: Bank): Promise<void> {
+  return forEachDueTransfer(bank, 'deliver-transfers', deliverOurselves);
+}
+
+async function forEachDueTransfer(
+  bank: Bank,
+  task: TaskName,
+  handle: (bank: Bank, transfer: PendingTransfer) => Promise<void>,
+): Promise<void> {
+  for await (const due of takeDueRows(bank, 'pendingPayments', sql`task = ${task}`)) {
+    const ids = due.map(({ id }) => id);
+
+    await attemptEach(bank, await loadTransfers(bank, ids), (transfer) => handle(bank, transfer));
   }
 }
 
@@ -35,7 +42,7 @@ function loadTransfers({ db }: Bank, ids: string[]): Promise<PendingTransfer[]> 
       'transactions.id',
       'accountId',
       sql<number>`-amount_cents`.as('amountCents'),
-      sql<string>`first_name || ' ' || last_name`.as('payerName'),
+      sql<string>`left(first_name || ' ' || last_name, ${limits.nameLength})`.as('payerName'),
       'iban as payerIban',
       'counterpartyName as payeeName',
       'counterpartyIban as payeeIban',
@@ -46,11 +53,14 @@ function loadTransfers({ db }: Bank, ids: string[]): Promise<PendingTransfer[]> 
     .execute();
 }
 
-async function handToClearing({ providers }: Bank, transfer: PendingTransfer): Promise<void> {
-  if (!providers.clearing) throw new Error('No clearing provider is configured');
+async function handToClearing(
+  { providers: { clearing } }: Bank,
+  transfer: PendingTransfer,
+): Promise<void> {
+  if (!clearing) throw new Error('No clearing provider is configured');
 
   const { id, accountId: _accountId, ...details } = transfer;
-  await providers.clearing.sendTransfer({ txId: id, ...details }, withinTimeout());
+  await callProvider((options) => clearing.sendTransfer({ txId: id, ...details }, options));
 }
 
 /** The credit comes first. After a crash half-way the transfer is still pending, and runs again. */

@@ -4,9 +4,8 @@ import { oncePerRequest } from '../ledger/once.ts';
 import { isOurIban } from './our-ibans.ts';
 
 export const transfer: Handler<'transfer'> = async (bank, input, { accountId }) => {
-  if (!bank.providers.clearing && !isOurIban(bank, input.iban)) {
-    throw new Refusal('transfers_unavailable');
-  }
+  const staysWithUs = isOurIban(bank, input.iban);
+  if (!staysWithUs && !bank.providers.clearing) throw new Refusal('transfers_unavailable');
 
   return bank.ledger.book(accountId, {
     kind: 'hold',
@@ -19,6 +18,6 @@ export const transfer: Handler<'transfer'> = async (bank, input, { accountId }) 
       counterpartyIban: input.iban,
       description: input.description,
     },
-    task: 'send-transfers',
+    task: staysWithUs ? 'deliver-transfers' : 'send-transfers',
   });
 };

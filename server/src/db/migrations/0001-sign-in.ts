@@ -14,12 +14,18 @@ export const signIn = `
     intent jsonb not null,
     code_hash text not null,
     tries integer not null default 0,
-    sends integer not null default 1,
     created_at timestamptz not null,
     expires_at timestamptz not null,
     used_at timestamptz
   );
-  create index on challenges (email, created_at);
+
+  create table sent_codes (
+    id uuid primary key,
+    email text not null,
+    purpose text not null,
+    sent_at timestamptz not null
+  );
+  create index on sent_codes (email);
 
   create table phones (
     id uuid primary key,

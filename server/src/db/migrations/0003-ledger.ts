@@ -63,11 +63,11 @@ export const ledger = `
     id uuid primary key,
     account_id uuid not null,
     pot_id uuid not null,
-    type transaction_type not null,
+    task text not null,
     due_at timestamptz not null,
     attempts integer not null default 0
   );
-  create index on pending_payments (type, due_at);
+  create index on pending_payments (task, due_at);
   create index on pending_payments (pot_id);
 
   -- account_id and transaction_id are null only for money that belongs to no customer.
