@@ -89,6 +89,56 @@ test('6. Reject an invalid IBAN', async ({ app, bank, anna }) => {
   await expect(app.button('Continue')).toBeEnabled();
 });
 
+test('7. Card payment debits the linked pot', async ({ page, bank, anna }) => {
+  await bank.fillPots(anna, { Main: 70_00, Holiday: 30_00 });
+  await anna.activeCard();
+  const { app, panel } = await openSandbox(page, bank);
+  await app.enterAs(anna);
+
+  await app.pot('Holiday').click();
+  await app.tap('Link card');
+  await expect(app.text('Card pays from this pot')).toBeVisible();
+  await app.tap('Back');
+  await panel('Card terminal').getByLabel('Amount').fill('12');
+  await panel('Card terminal').getByRole('button', { name: 'Reserve' }).click();
+
+  await expect(app.pot('')).toHaveText(['Main€70.00', 'Holiday€18.00']);
+  await expect(app.row('Card pays from Holiday')).toContainText('€18.00 available');
+});
+
+test('8. Frozen card is declined', async ({ page, bank, anna }) => {
+  await bank.fillPots(anna, { Main: 70_00 });
+  await anna.activeCard();
+  const { app, panel } = await openSandbox(page, bank);
+  await app.enterAs(anna);
+
+  await app.openTab('Card');
+  await app.toggle('Freeze card').click();
+  await expect(app.toggle('Freeze card')).toBeChecked();
+  await panel('Card terminal').getByLabel('Amount').fill('5');
+  await panel('Card terminal').getByRole('button', { name: 'Pay' }).click();
+
+  await expect(panel('Card terminal').getByRole('status')).toHaveText('Declined: card frozen.');
+  await expect(app.text('Your card was frozen')).toBeVisible();
+  expect(await anna.balances()).toEqual({ Main: 70_00 });
+
+  await app.tap('Unfreeze card');
+  await expect(app.toggle('Freeze card')).not.toBeChecked();
+});
+
+test('9. Linked pot cannot be deleted', async ({ app, anna }) => {
+  await anna.activeCard({ potId: (await anna.createPot({ name: 'Holiday' })).id });
+  await app.enterAs(anna);
+
+  await app.pot('Holiday').click();
+  await app.tap('Edit pot', 'Delete pot');
+  await expect(app.alert('Link another pot first')).toBeVisible();
+
+  await app.choose('Link another pot', 'Main');
+  await app.sheet().getByRole('button', { name: 'Delete pot' }).click();
+  await expect(app.pot('')).toHaveText(['Main€0.00']);
+});
+
 test('12. Duplicate submission', async ({ page, app, bank, anna }) => {
   await bank.fillPots(anna, { Main: 100_00 });
   await app.enterAs(anna);

@@ -1,5 +1,6 @@
 import type { Locator } from '@playwright/test';
 import { namespaces } from '@pots/app/src/i18n/resources.ts';
+import { paymentLink } from '@pots/dev-server/stand-ins/web-shop.ts';
 import type { TestBank } from '@pots/dev-server/test-bank.ts';
 import { landlord } from '@pots/dev-server/testing/samples.ts';
 import type { TestCustomer } from '@pots/dev-server/testing/test-customer.ts';
@@ -143,6 +144,49 @@ for (const look of LOOKS) {
       await see('home-offline', page.getByRole('status'));
     });
 
+    test('the card and iDEAL are accessible', async ({ page, app, bank, anna }) => {
+      const [cards, ideal] = [texts('cards'), texts('ideal')];
+      await liveALittle(bank, anna, look);
+      await app.enterAs(anna);
+
+      await app.openTab(ui.tabs.Card);
+      await see('card-offer', app.button(cards.order.action));
+      await app.tap(cards.order.action);
+      await see('card-order', app.text('1234 AB'));
+      await app.tap(ui.close);
+
+      const posted = await anna.orderCard();
+      await see('card-ordered', app.button(cards.activate.action));
+      await app.tap(cards.activate.action);
+      await see('card-activate', app.field(cards.activate.last4));
+      await app.tap(ui.close);
+
+      await anna.api.activateCard({ ...posted, pin: '7391' }, anna.phone.key());
+      await anna.api.linkCard({
+        cardId: posted.cardId,
+        potId: (await anna.overview()).pots[1]!.id,
+      });
+      const hotel = await bank.authoriseCard(anna, { amountCents: 4_40 });
+      await bank.authoriseCard(anna, { amountCents: 83_00, merchantName: 'Supermarkt' });
+      await see('card', app.text('Supermarkt'));
+
+      await bank.settleCard(hotel.authorisationId, { amountCents: 90_00 });
+      await app.openTab(ui.tabs.Home);
+      await see('home-owing', app.button(cards.debt.repay));
+      await app.tap(cards.debt.repay);
+      await see('repay', app.row('→'));
+      await app.tap(ui.close);
+
+      await app.openTab(ui.tabs.Pay);
+      await app.row(ideal.choice).click();
+      await see('scan', app.text(ideal.aim));
+      await app.fill({
+        [ideal.link]: paymentLink(await bank.shop.placeOrder({ amountCents: 34_95 })),
+      });
+      await page.keyboard.press('Enter');
+      await see('ideal', app.button(ideal.cancel));
+    });
+
     test('paying is accessible', async ({ app, bank, anna }) => {
       await liveALittle(bank, anna, look);
       await app.enterAs(anna);
@@ -194,6 +238,9 @@ for (const colorScheme of ['light', 'dark'] as const) {
     test('the sandbox and the back office are accessible', async ({ page, bank, anna }) => {
       const see = (name: string, sign: Locator) => inspect(`desktop-${colorScheme}/${name}`, sign);
       await liveALittle(bank, anna, LOOKS[0]);
+      await anna.activeCard();
+      await bank.authoriseCard(anna, { amountCents: 90_00, merchantName: 'Hotel Zeezicht' });
+      await bank.shop.placeOrder({ amountCents: 34_95 });
 
       const { app } = await openSandbox(page, bank);
       await see('sandbox', app.button('Open account'));

@@ -5,6 +5,7 @@ import { I18nextProvider, useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Device } from './device/device.ts';
+import { PaymentLinks } from './features/ideal/payment-links.tsx';
 import { createI18n } from './i18n/i18n.ts';
 import { Gate } from './navigation/gate.tsx';
 import { SessionProvider } from './session/session-provider.tsx';
@@ -28,9 +29,11 @@ export function Root({ device, apiUrl }: { device: Device; apiUrl: string }): Re
         <StatusBar style="auto" />
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: canvas }}>
           <ErrorBoundary FallbackComponent={CrashScreen}>
-            <SessionProvider device={device} apiUrl={apiUrl}>
-              {areFontsReady && <Gate />}
-            </SessionProvider>
+            <PaymentLinks device={device}>
+              <SessionProvider device={device} apiUrl={apiUrl}>
+                {areFontsReady && <Gate />}
+              </SessionProvider>
+            </PaymentLinks>
           </ErrorBoundary>
         </KeyboardAvoidingView>
       </SafeAreaProvider>

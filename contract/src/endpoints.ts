@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 import { activityEndpoints } from './activity/endpoints.ts';
 import { authEndpoints } from './auth/endpoints.ts';
+import { cardEndpoints } from './cards/endpoints.ts';
+import { idealEndpoints } from './ideal/endpoints.ts';
 import { onboardingEndpoints } from './onboarding/endpoints.ts';
 import { potEndpoints } from './pots/endpoints.ts';
 import { topupEndpoints } from './topups/endpoints.ts';
@@ -13,6 +15,8 @@ export const endpoints = {
   ...potEndpoints,
   ...transferEndpoints,
   ...topupEndpoints,
+  ...cardEndpoints,
+  ...idealEndpoints,
   ...activityEndpoints,
 };
 

@@ -52,6 +52,15 @@ export {
   type SigningKey,
 } from './auth/signing.ts';
 export {
+  isLinkedTo,
+  type Card,
+  type CardState,
+  type Decline,
+  type DeclineReason,
+} from './cards/card.ts';
+export type { IdealRequest } from './ideal/endpoints.ts';
+export { parseIdealLink } from './ideal/link.ts';
+export {
   photoKinds,
   TERMS_VERSION,
   type Customer,

@@ -26,4 +26,5 @@ export const limits = {
   codeTries: 5,
   passcodeDigits: 5,
   passcodeTries: 5,
+  cardActivationTries: 5,
 } as const;

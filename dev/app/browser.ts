@@ -46,6 +46,20 @@ export const browser: Device = {
     );
   },
   openCheckout: openBrowserSheet,
+  openWebsite: (url) => void openBrowserSheet(url),
+
+  /** A link arrives as the fragment of the app's address: /#pots://ideal/123. */
+  onLink(listener) {
+    function takeLink(): void {
+      listener(location.hash.slice(1));
+      history.replaceState(null, '', location.pathname);
+    }
+
+    takeLink();
+    addEventListener('hashchange', takeLink);
+    return () => removeEventListener('hashchange', takeLink);
+  },
+
   hideInAppSwitcher() {},
   buzz() {},
 };

@@ -2,6 +2,7 @@ import { Root } from '@pots/app/src/root.tsx';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { browser } from './browser.ts';
+import './local-qr-decoder.ts';
 
 // The browser tests share one build, and each names its own server before the page loads.
 const { potsApiUrl } = globalThis as { potsApiUrl?: string };

@@ -4,7 +4,7 @@ import { randomToken } from '@pots/server/auth/random-token.ts';
 export const localSettings = { BANK_CODE: 'POTS', MAIL_FROM: 'hello@pots.example' };
 
 export function randomSecrets(): Record<string, string> {
-  const names = ['TOKEN_SECRET', 'PHOTO_SECRET', 'CLEARING_SECRET'];
+  const names = ['TOKEN_SECRET', 'PHOTO_SECRET', 'CLEARING_SECRET', 'CARD_SECRET'];
 
   return Object.fromEntries(names.map((name) => [name, randomToken()]));
 }

@@ -9,6 +9,7 @@ import {
 import type { Database } from '@pots/server/db/database.ts';
 import { temporaryDatabase } from './databases.ts';
 import { randomSecrets } from './local-settings.ts';
+import type { Authorisation, Charge } from './stand-ins/card-network.ts';
 import { TestCustomer, type Credentials } from './testing/test-customer.ts';
 import { TestOperator } from './testing/test-operator.ts';
 import { TestPhone } from './testing/test-phone.ts';
@@ -48,6 +49,13 @@ export interface TestBank extends World {
     cents: Record<Name, number>,
   ): Promise<Record<Name, string>>;
 
+  /** Presents the customer's newest card at a terminal. */
+  authoriseCard(customer: TestCustomer, charge: Charge): Promise<Authorisation>;
+  settleCard(
+    authorisationId: string,
+    part: { amountCents: number; isFinal?: boolean },
+  ): Promise<void>;
+
   setAccountState(customer: TestCustomer, state: AccountState): Promise<void>;
   /** The kinds under which something is listed for operators. */
   exceptionsAbout(reference: string): Promise<string[]>;
@@ -78,6 +86,8 @@ export async function startTestBank({
     ...options,
   });
   const api = createClient(world.url);
+  // A slow machine must not turn an approval into a decline.
+  world.cardNetwork.patienceMs = Infinity;
 
   async function confirmPhone(
     email: string,
@@ -98,7 +108,7 @@ export async function startTestBank({
       const password = randomUUID();
       const phone = await confirmPhone(email, await api.register({ email, password, language }));
 
-      return new TestCustomer({ email, password }, phone);
+      return new TestCustomer(world, { email, password }, phone);
     },
 
     async approvedCustomer(details) {
@@ -136,6 +146,15 @@ export async function startTestBank({
 
       return ids;
     },
+
+    async authoriseCard(customer, charge) {
+      const { card } = await customer.overview();
+      if (!card) throw new Error('This customer has no card');
+
+      return world.cardNetwork.authorise(card.id, charge);
+    },
+
+    settleCard: (authorisationId, part) => world.cardNetwork.settle(authorisationId, part),
 
     async setAccountState(customer, state) {
       const { accountId } = await customer.overview();

@@ -3,6 +3,7 @@ import { backOffice } from './admin/back-office.ts';
 import type { TokenVerifier } from './auth/access-tokens.ts';
 import { createCallerLoader } from './auth/callers.ts';
 import { openBank, type Bank, type BankParts } from './bank.ts';
+import { cardCallback } from './cards/card-callback.ts';
 import { handlers } from './handlers.ts';
 import { apiRoutes } from './http/api-routes.ts';
 import { createHttp } from './http/create-http.ts';
@@ -34,6 +35,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   const http = await createHttp(bank);
   await http.register(apiRoutes, { bank, handlers, tokenVerifier, loadCaller });
   await http.register(clearingCallback, { bank });
+  await http.register(cardCallback, { bank });
   await http.register(topupWebhook, { bank });
   await http.register(backOffice, { bank, prefix: '/admin' });
   await http.ready();

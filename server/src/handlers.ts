@@ -1,9 +1,15 @@
+import { listTransactions } from './activity/pages.ts';
 import { resolveKey } from './activity/resolve-key.ts';
-import { getTransaction, listTransactions } from './activity/transactions.ts';
+import { getTransaction } from './activity/transactions.ts';
 import { setBiometricKey, setPasscodeKey } from './auth/keys.ts';
 import { logOut, refresh } from './auth/phones.ts';
 import { confirmCode, logIn, register, resendCode } from './auth/sign-in.ts';
+import { activateCard } from './cards/activate-card.ts';
+import { blockCard, freezeCard, linkCard } from './cards/card-controls.ts';
+import { repay } from './cards/debts.ts';
+import { orderCard } from './cards/order-card.ts';
 import type { Handlers } from './http/handler.ts';
+import { cancelIdealRequest, getIdealRequest, payIdealRequest } from './ideal/requests.ts';
 import { submitIdentity, uploadPhoto } from './onboarding/application.ts';
 import { profile } from './onboarding/profile.ts';
 import { createPot, deletePot, updatePot } from './pots/edit-pots.ts';
@@ -37,6 +43,17 @@ export const handlers: Handlers = {
 
   createTopup,
   getTopup,
+
+  orderCard,
+  activateCard,
+  freezeCard,
+  linkCard,
+  blockCard,
+  repay,
+
+  getIdealRequest,
+  payIdealRequest,
+  cancelIdealRequest,
 
   listTransactions,
   getTransaction,

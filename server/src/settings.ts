@@ -17,6 +17,7 @@ const settingsSchema = z
     TOKEN_SECRET: secret,
     PHOTO_SECRET: secret,
     CLEARING_SECRET: secret.optional(),
+    CARD_SECRET: secret.optional(),
     PROVIDERS_MODULE: z.string().optional(),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   })
@@ -36,6 +37,7 @@ const settingsSchema = z
     tokenSecret: env.TOKEN_SECRET,
     photoSecret: env.PHOTO_SECRET,
     clearingSecret: env.CLEARING_SECRET,
+    cardSecret: env.CARD_SECRET,
     providersModule: env.PROVIDERS_MODULE,
     logLevel: env.LOG_LEVEL,
   }));

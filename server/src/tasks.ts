@@ -1,5 +1,9 @@
 import { forgetExpiredSignIns } from './auth/forget-expired.ts';
 import type { Bank } from './bank.ts';
+import { listOldDebts } from './cards/debts.ts';
+import { expireCardHolds } from './cards/expire-holds.ts';
+import { informCardProcessor } from './cards/inform-processor.ts';
+import { confirmIdealPayments } from './ideal/confirm-payments.ts';
 import type { TaskName } from './jobs/jobs.ts';
 import { sendQueuedMail } from './mail/outbox.ts';
 import { recheckDueTopups } from './topups/check-topup.ts';
@@ -12,6 +16,10 @@ export const tasks: Record<TaskName, (bank: Bank) => Promise<void>> = {
   'deliver-transfers': deliverDueTransfers,
   'return-transfers': returnDueTransfers,
   'recheck-topups': recheckDueTopups,
+  'confirm-ideal-payments': confirmIdealPayments,
+  'inform-card-processor': informCardProcessor,
+  'expire-card-holds': expireCardHolds,
+  'list-old-debts': listOldDebts,
   'send-mail': sendQueuedMail,
   'forget-expired-sign-ins': forgetExpiredSignIns,
 };

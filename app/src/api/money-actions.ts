@@ -1,4 +1,4 @@
-import { Refusal, type Output, type Receipt, type Transaction } from '@pots/contract';
+import { Refusal, type Output, type Pot, type Receipt, type Transaction } from '@pots/contract';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { v4 as newKey } from 'uuid';
 import type { Session } from '../session/session.ts';
@@ -37,6 +37,15 @@ export async function sendOnce(
     await markAnswered(vault, unanswered);
     throw error;
   }
+}
+
+export function sendMove(
+  session: Session,
+  { from, to, amountCents }: { from: Pot; to: Pot; amountCents: number },
+): Promise<Sent> {
+  return sendOnce(session, { amountCents, recipient: to.name }, (idempotencyKey) =>
+    session.api.move({ fromPotId: from.id, toPotId: to.id, amountCents, idempotencyKey }),
+  );
 }
 
 export function markAnswered(vault: Vault, { idempotencyKey }: Unanswered): Promise<void> {

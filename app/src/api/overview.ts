@@ -67,16 +67,24 @@ export function refreshOverview(queryClient: QueryClient): Promise<void> {
 }
 
 /** Shows what the server just answered at once, ahead of the reload that confirms it. */
-export function changePots(queryClient: QueryClient, change: (pots: Pot[]) => Pot[]): void {
-  queryClient.setQueryData<Overview>(OVERVIEW, (overview) => {
-    if (!overview) return undefined;
-
-    const pots = change(overview.pots);
-    const totalCents = pots.reduce((total, pot) => total + pot.balanceCents, 0);
-    return { ...overview, pots, totalCents };
-  });
+export function changeOverview(
+  queryClient: QueryClient,
+  change: (overview: Overview) => Partial<Overview>,
+): void {
+  queryClient.setQueryData<Overview>(
+    OVERVIEW,
+    (overview) => overview && { ...overview, ...change(overview) },
+  );
 
   void refreshOverview(queryClient);
+}
+
+export function changePots(queryClient: QueryClient, change: (pots: Pot[]) => Pot[]): void {
+  changeOverview(queryClient, (overview) => {
+    const pots = change(overview.pots);
+
+    return { pots, totalCents: pots.reduce((total, pot) => total + pot.balanceCents, 0) };
+  });
 }
 
 export function applyReceipt(queryClient: QueryClient, { transaction, balances }: Receipt): void {

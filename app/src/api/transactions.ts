@@ -1,4 +1,4 @@
-import type { Input, Transaction } from '@pots/contract';
+import type { Decline, Input, Output, Transaction } from '@pots/contract';
 import {
   skipToken,
   useInfiniteQuery,
@@ -16,11 +16,17 @@ const RETRY_MS = 3000;
 
 export type TransactionFilter = Pick<Input<'listTransactions'>, 'potId' | 'type'>;
 
-function joinPages({ pages }: { pages: { transactions: Transaction[] }[] }): Transaction[] {
-  return pages.flatMap((page) => page.transactions);
+export type Happening = Transaction | Decline;
+
+function joinPages({ pages }: { pages: Output<'listTransactions'>[] }): Happening[] {
+  return pages.flatMap(({ transactions, declines }) =>
+    [...declines, ...transactions].sort(
+      (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
+    ),
+  );
 }
 
-export function useTransactions(filter: TransactionFilter): UseInfiniteQueryResult<Transaction[]> {
+export function useTransactions(filter: TransactionFilter): UseInfiniteQueryResult<Happening[]> {
   const { api } = useSession();
 
   return useInfiniteQuery({

@@ -40,6 +40,11 @@ export interface Device {
   openSettings(): void;
   /** Resolves when the page reaches `returnUrl`, or is closed. */
   openCheckout(url: string, returnUrl: string): Promise<void>;
+  /** Leaves the app for the phone's browser. */
+  openWebsite(url: string): void;
+  /** Reports the link that started the app, and each later one. Returns how to stop listening. */
+  onLink(listener: (url: string) => void): () => void;
+
   hideInAppSwitcher(): void;
   buzz(feeling: 'success' | 'error'): void;
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { openSettings } from 'expo-linking';
+import * as Linking from 'expo-linking';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
@@ -27,7 +27,15 @@ export const phone: Device = {
     if (folder.exists) folder.delete();
   },
 
-  openSettings: () => void openSettings(),
+  openSettings: () => void Linking.openSettings(),
+  openWebsite: (url) => void Linking.openURL(url),
+
+  onLink(listener) {
+    void Linking.getInitialURL().then((url) => url && listener(url));
+
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
 
   async openCheckout(url, returnUrl) {
     // Ephemeral, so that iOS does not ask whether Pots may "sign in" with the provider.

@@ -1,5 +1,8 @@
 import * as activity from '../features/activity/texts.ts';
 import * as auth from '../features/auth/texts.ts';
+import * as camera from '../features/camera/texts.ts';
+import * as cards from '../features/cards/texts.ts';
+import * as ideal from '../features/ideal/texts.ts';
 import * as terms from '../features/onboarding/terms.ts';
 import * as onboarding from '../features/onboarding/texts.ts';
 import * as passcode from '../features/passcode/texts.ts';
@@ -15,7 +18,10 @@ import * as errors from './error-texts.ts';
 export const namespaces = {
   activity,
   auth,
+  camera,
+  cards,
   errors,
+  ideal,
   onboarding,
   passcode,
   payments,

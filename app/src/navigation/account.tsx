@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
 import { TransactionScreen } from '../features/activity/transaction-screen.tsx';
+import { ActivateCardScreen } from '../features/cards/activate-card-screen.tsx';
+import { OrderCardScreen } from '../features/cards/order-card-screen.tsx';
+import { RepayScreen } from '../features/cards/repay-screen.tsx';
+import { IdealPaymentScreen } from '../features/ideal/ideal-payment-screen.tsx';
+import { ScanScreen } from '../features/ideal/scan-screen.tsx';
 import { PaymentResultScreen } from '../features/payments/payment-result-screen.tsx';
 import { EditPotScreen } from '../features/pots/edit-pot-screen.tsx';
 import { MoveScreen } from '../features/pots/move-screen.tsx';
@@ -29,7 +34,12 @@ export function Account(): ReactNode {
         <Route name="TopupResult" component={TopupResultScreen} />
         <Route name="Transfer" component={TransferScreen} options={FROM_BELOW} />
         <Route name="ReviewTransfer" component={ReviewTransferScreen} />
+        <Route name="Scan" component={ScanScreen} options={FROM_BELOW} />
+        <Route name="IdealPayment" component={IdealPaymentScreen} options={FROM_BELOW} />
         <Route name="PaymentResult" component={PaymentResultScreen} />
+        <Route name="OrderCard" component={OrderCardScreen} options={FROM_BELOW} />
+        <Route name="ActivateCard" component={ActivateCardScreen} options={FROM_BELOW} />
+        <Route name="Repay" component={RepayScreen} options={FROM_BELOW} />
         <Route name="Transaction" component={TransactionScreen} />
       </Navigator>
     </LiveAccount>

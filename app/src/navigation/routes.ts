@@ -1,9 +1,9 @@
-import type { Input, PhotoKind } from '@pots/contract';
+import type { IdealRequest, Input, PhotoKind } from '@pots/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Sent } from '../api/money-actions.ts';
 
-export type Tabs = Record<'Home' | 'Pay' | 'Activity' | 'Profile', undefined>;
+export type Tabs = Record<'Home' | 'Pay' | 'Card' | 'Activity' | 'Profile', undefined>;
 
 /** Every screen, with its parameters. */
 export type Routes = {
@@ -27,7 +27,12 @@ export type Routes = {
   TopupResult: { topupId: string };
   Transfer: { potId: string } | undefined;
   ReviewTransfer: Required<Omit<Input<'transfer'>, 'idempotencyKey'>>;
-  PaymentResult: Sent;
+  Scan: undefined;
+  IdealPayment: { requestId: string };
+  PaymentResult: Sent & { merchant?: IdealRequest };
+  OrderCard: undefined;
+  ActivateCard: { cardId: string };
+  Repay: undefined;
   Transaction: { transactionId: string };
 };
 

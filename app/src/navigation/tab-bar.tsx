@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActivityScreen } from '../features/activity/activity-screen.tsx';
+import { CardScreen } from '../features/cards/card-screen.tsx';
+import { useOpenPaymentLinks } from '../features/ideal/payment-links.tsx';
 import { PayScreen } from '../features/payments/pay-screen.tsx';
 import { HomeScreen } from '../features/pots/home-screen.tsx';
 import { ProfileScreen } from '../features/profile/profile-screen.tsx';
@@ -17,6 +19,7 @@ const HEIGHT = 64;
 const ICONS: Record<keyof Tabs, IconName> = {
   Home: 'home',
   Pay: 'pay',
+  Card: 'card',
   Activity: 'activity',
   Profile: 'profile',
 };
@@ -24,10 +27,16 @@ const ICONS: Record<keyof Tabs, IconName> = {
 export function TabBar(): ReactNode {
   const { t } = useTranslation();
   const { muted } = useColours();
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+
+  useOpenPaymentLinks();
 
   return (
     <Tab.Navigator
+      // The bar itself keeps the tabs clear of the home bar.
+      screenLayout={({ children }) => (
+        <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>{children}</SafeAreaInsetsContext>
+      )}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`tabs.${name}`),
@@ -43,11 +52,12 @@ export function TabBar(): ReactNode {
           fontSize: 12,
           lineHeight: 16,
         },
-        tabBarStyle: { height: HEIGHT + bottom, paddingTop: 4 },
+        tabBarStyle: { height: HEIGHT + insets.bottom, paddingTop: 4 },
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Pay" component={PayScreen} />
+      <Tab.Screen name="Card" component={CardScreen} />
       <Tab.Screen name="Activity" component={ActivityScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>

@@ -35,6 +35,18 @@ export function Tile({ gradient, icon }: { gradient: GradientName; icon: IconNam
   );
 }
 
+/** A short status on a gradient. */
+export function Pill({ label, icon }: { label: string; icon?: IconName }): ReactNode {
+  return (
+    <View style={styles.pill}>
+      {icon && <Icon name={icon} colour="white" size={16} />}
+      <Text variant="label" colour="white" style={{ flexShrink: 1 }}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
 function initials(name: string): string {
   const [first = '', ...others] = name
     .split(' ')
@@ -53,4 +65,14 @@ const styles = StyleSheet.create({
   },
   large: { width: 76, height: 76 },
   tile: { borderRadius: 12 },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: 6,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderRadius: 20,
+    backgroundColor: 'rgba(0, 0, 0, 0.25)',
+  },
 });

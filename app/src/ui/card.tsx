@@ -54,7 +54,12 @@ export function Paragraph({ title, text }: { title: string; text: string }): Rea
 const styles = StyleSheet.create({
   card: { borderRadius: size.corner, paddingHorizontal: size.inset, paddingVertical: 2 },
   section: { marginTop: 8 },
-  fact: { justifyContent: 'space-between', rowGap: 2, paddingVertical: size.gap },
+  fact: {
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    rowGap: 2,
+    paddingVertical: size.gap,
+  },
   paragraph: { paddingVertical: size.gap },
   value: { flexShrink: 1 },
 });

@@ -8,6 +8,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Delete from 'lucide-react-native/icons/delete';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -18,10 +19,14 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Nfc from 'lucide-react-native/icons/nfc';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Plus from 'lucide-react-native/icons/plus';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import ScanFace from 'lucide-react-native/icons/scan-face';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -67,6 +72,11 @@ const icons = {
   warning: TriangleAlert,
   waiting: Clock,
   returned: Undo2,
+  card: CreditCard,
+  contactless: Nfc,
+  freeze: Snowflake,
+  lost: ShieldAlert,
+  qr: QrCode,
 };
 
 export type IconName = keyof typeof icons;

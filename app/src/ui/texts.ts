@@ -18,7 +18,7 @@ export const en = {
   discard: { question: 'Discard what you typed?', action: 'Discard', keep: 'Keep editing' },
   crashTitle: 'Something went wrong',
   crashText: 'This is a fault in the app. Check Activity before you pay again.',
-  tabs: { Home: 'Home', Pay: 'Pay', Activity: 'Activity', Profile: 'Profile' },
+  tabs: { Home: 'Home', Pay: 'Pay', Card: 'Card', Activity: 'Activity', Profile: 'Profile' },
 } as const;
 
 export const nl: Translation<typeof en> = {
@@ -43,5 +43,5 @@ export const nl: Translation<typeof en> = {
   },
   crashTitle: 'Er ging iets mis',
   crashText: 'Dit is een fout in de app. Kijk in Activiteit voordat je opnieuw betaalt.',
-  tabs: { Home: 'Start', Pay: 'Betalen', Activity: 'Activiteit', Profile: 'Profiel' },
+  tabs: { Home: 'Start', Pay: 'Betalen', Card: 'Pas', Activity: 'Activiteit', Profile: 'Profiel' },
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { declineSchema } from '../cards/card.ts';
 import type { EndpointTable } from '../endpoint.ts';
 import { id } from '../fields.ts';
 import { limits } from '../limits.ts';
@@ -11,7 +12,7 @@ const pageSize = z.union([z.number(), digits]).pipe(z.int().min(1).max(limits.pa
 
 export const activityEndpoints = {
   listTransactions: {
-    summary: 'A page of transactions, newest first. Pass `nextCursor` as `cursor` for the next.',
+    summary: 'A page of transactions and card declines, newest first.',
     method: 'GET',
     path: '/transactions',
     access: 'accountHolder',
@@ -21,7 +22,11 @@ export const activityEndpoints = {
       cursor: id.optional(),
       limit: pageSize.default(30),
     }),
-    output: z.object({ transactions: z.array(transactionSchema), nextCursor: id.nullable() }),
+    output: z.object({
+      transactions: z.array(transactionSchema),
+      declines: z.array(declineSchema),
+      nextCursor: id.nullable(),
+    }),
     refusals: ['not_found'],
   },
   getTransaction: {

@@ -12,8 +12,15 @@ export const transactionTypes = [
 ] as const;
 export type TransactionType = (typeof transactionTypes)[number];
 
-const failureReason = z.enum(['wrong_account', 'account_closed', 'account_blocked', 'unspecified']);
-/** Why the payee's bank refused or returned a payment. */
+const failureReason = z.enum([
+  'wrong_account',
+  'account_closed',
+  'account_blocked',
+  'cancelled',
+  'expired',
+  'unspecified',
+]);
+/** Why a payment failed or was reversed. */
 export type FailureReason = z.output<typeof failureReason>;
 
 /** What happened to one pot. A move between pots is two of these, one for each pot. */
@@ -24,6 +31,8 @@ export const transactionSchema = z.object({
   potName: z.string(),
   /** Negative when money leaves the pot. */
   amountCents: cents,
+  /** What a card settlement cost on top of that, which the pot could not cover. */
+  owedCents: cents,
   type: z.enum(transactionTypes),
   counterpartyName: z.string().nullable(),
   counterpartyIban: z.string().nullable(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { receiptSchema } from '../activity/transaction.ts';
+import { cardSchema } from '../cards/card.ts';
 import type { EndpointTable } from '../endpoint.ts';
 import { amountCents, cents, id, instant, nothing, ruled } from '../fields.ts';
 import { parsePotName } from '../rules/text.ts';
@@ -38,6 +39,10 @@ const overviewSchema = z.object({
   /** `annualPercent` is a decimal with three places, such as "0.250". */
   rate: z.object({ annualPercent: z.string(), capCents: cents }),
   pots: z.array(potSchema),
+  /** The newest card, also when it is blocked. */
+  card: cardSchema.nullable(),
+  /** What card settlements took beyond what their pots held. */
+  owedCents: cents,
 });
 export type Overview = z.output<typeof overviewSchema>;
 export type AccountState = Overview['state'];
@@ -83,7 +88,13 @@ export const potEndpoints = {
     access: 'accountHolder',
     input: z.strictObject({ potId: id }),
     output: nothing,
-    refusals: ['not_found', 'main_pot_fixed', 'pot_not_empty', 'pot_has_pending_payment'],
+    refusals: [
+      'not_found',
+      'main_pot_fixed',
+      'pot_linked_to_card',
+      'pot_not_empty',
+      'pot_has_pending_payment',
+    ],
   },
   move: {
     summary: 'Move money between two pots. The receipt holds the transaction of the first.',

@@ -17,6 +17,8 @@ export const reasons = {
   iban_wrong_checksum: 'has a wrong checksum',
   iban_outside_sepa: 'is outside the SEPA area',
 
+  ideal_link_invalid: 'is not an iDEAL payment link',
+
   phone_invalid: 'is not a phone number',
   phone_outside_eu: 'is not a Dutch or EU number',
 

@@ -24,6 +24,7 @@ export const transferEndpoints = {
     refusals: [
       'not_found',
       'insufficient_funds',
+      'amount_owed',
       'transfer_limit_exceeded',
       'daily_limit_exceeded',
       'own_iban',

@@ -21,13 +21,13 @@
   }
 }
 .panels {
+  display: grid;
   flex: 1 1 340px;
-  columns: 380px;
-  column-gap: 12px;
+  grid-template-columns: repeat(auto-fit, minmax(min(380px, 100%), 1fr));
+  gap: 12px;
 }
-.panels > * {
-  margin-bottom: 12px;
-  break-inside: avoid;
+.qr {
+  width: 132px;
 }
 .pair {
   display: grid;

@@ -4,12 +4,17 @@ import { htmlDocument, sendHtml, type Html } from '@pots/server/admin/html.ts';
 import { fastify, type FastifyInstance } from 'fastify';
 import { html } from 'hono/html';
 import { backOfficePanel } from './back-office-panel.ts';
+import { letterboxPanel, terminalPanel } from './card-panels.ts';
 import { checkoutPanel } from './checkout-panel.ts';
 import { mailboxPanel } from './mailbox-panel.ts';
 import { sendMoneyPanel, transfersPanel } from './other-bank-panels.ts';
 import type { SandboxParts } from './panel.ts';
+import { shopPanel } from './shop-panel.ts';
 
-const PANELS = [mailboxPanel, backOfficePanel, checkoutPanel, sendMoneyPanel, transfersPanel];
+const COLUMNS = [
+  [mailboxPanel, backOfficePanel, sendMoneyPanel, transfersPanel, checkoutPanel],
+  [letterboxPanel, terminalPanel, shopPanel],
+];
 
 const SANDBOX_FILES = [
   { path: '/sandbox.css', type: 'text/css', source: import.meta.resolve('./sandbox.css') },
@@ -26,10 +31,12 @@ export async function createSandbox(parts: SandboxParts): Promise<FastifyInstanc
   await http.register(formBody);
   await http.register(assets, { extraFiles: SANDBOX_FILES });
 
-  const panels = PANELS.map((panel) => panel(http, parts));
+  const columns = COLUMNS.map((panels) => panels.map((panel) => panel(http, parts)));
 
   http.get('/', async (_request, reply) => {
-    const cards = await Promise.all(panels.map(async (draw) => draw()));
+    const cards = columns.map(
+      (column) => html`<div class="stack">${column.map(async (draw) => draw())}</div>`,
+    );
     return sendHtml(reply, sandboxPage(parts.appUrl, cards));
   });
 
@@ -61,8 +68,9 @@ function sandboxPage(appUrl: string | undefined, cards: Html[]): Html {
       <main class="sandbox">
         <iframe
           class="phone"
+          name="phone"
           title="The Pots app"
-          src="${appUrl}"
+          src="${appUrl}/"
           allow="camera; clipboard-write"
         ></iframe>
         <div class="panels">${cards}</div>

@@ -9,10 +9,8 @@ import {
   type TransferReturn,
 } from '@pots/server/providers/clearing.ts';
 import type { Selectable } from 'kysely';
-import type { Outside, OutsideTables } from './outside.ts';
+import { newestRows, type Outside, type OutsideTables } from './outside.ts';
 import { postCallback } from './post-callback.ts';
-
-const RECENT_ROWS = 100;
 
 export type ReceivedTransfer = Selectable<OutsideTables['transfersFromPots']>;
 export type SentTransfer = Selectable<OutsideTables['transfersToPots']>;
@@ -84,21 +82,11 @@ export class OtherBank implements Clearing {
   }
 
   received(): Promise<ReceivedTransfer[]> {
-    return this.#outside.db
-      .selectFrom('transfersFromPots')
-      .selectAll()
-      .orderBy('position', 'desc')
-      .limit(RECENT_ROWS)
-      .execute();
+    return newestRows(this.#outside, 'transfersFromPots');
   }
 
   sent(): Promise<SentTransfer[]> {
-    return this.#outside.db
-      .selectFrom('transfersToPots')
-      .selectAll()
-      .orderBy('position', 'desc')
-      .limit(RECENT_ROWS)
-      .execute();
+    return newestRows(this.#outside, 'transfersToPots');
   }
 
   #failWhenDown(): void {

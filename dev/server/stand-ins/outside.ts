@@ -1,9 +1,11 @@
 import type { Clock } from '@pots/server/clock.ts';
 import { openDatabase } from '@pots/server/db/database.ts';
+import type { CardOrder } from '@pots/server/providers/card-processor.ts';
 import type { OutgoingTransfer, TransferOutcome } from '@pots/server/providers/clearing.ts';
 import type { IdealPayment } from '@pots/server/providers/ideal-provider.ts';
+import type { SchemeRequest } from '@pots/server/providers/ideal-scheme.ts';
 import type { Settings } from '@pots/server/settings.ts';
-import { sql, type Generated, type Kysely } from 'kysely';
+import { sql, type Generated, type Kysely, type Selectable } from 'kysely';
 import type { Logger } from 'pino';
 
 /** What the stand-ins work with. They share no table with the bank, and reach it only by HTTP. */
@@ -28,6 +30,36 @@ export interface OutsideTables {
     returnCode: string | null;
   };
   idealPayments: IdealPayment & { redirectUrl: string; webhookUrl: string };
+  postedCards: CardOrder & {
+    position: Generated<number>;
+    last4: string;
+    state: 'posted' | 'active' | 'blocked';
+  };
+  terminalPayments: {
+    paymentId: string;
+    position: Generated<number>;
+    accountId: string;
+    cardId: string;
+    merchantName: string;
+    amountCents: number;
+    state: 'declined' | 'reserved' | 'settled' | 'reversed' | 'refunded';
+  };
+  shopOrders: SchemeRequest & {
+    id: string;
+    position: Generated<number>;
+    expiresAt: Date;
+    txId: string | null;
+  };
+}
+
+export async function newestRows<Table extends keyof OutsideTables>(
+  { db }: Outside,
+  table: Table,
+): Promise<Selectable<OutsideTables[Table]>[]> {
+  const newest = sql<Selectable<OutsideTables[Table]>>`
+    select * from ${sql.table(table)} order by position desc limit 100`;
+
+  return (await newest.execute(db)).rows;
 }
 
 export async function openOutsideDatabase(
@@ -64,6 +96,37 @@ export async function openOutsideDatabase(
       amount jsonb not null,
       redirect_url text not null,
       webhook_url text not null
+    );
+
+    create table if not exists posted_cards (
+      card_id uuid primary key,
+      position serial,
+      account_id uuid not null,
+      delivery jsonb not null,
+      last4 text not null,
+      state text not null
+    );
+
+    create table if not exists terminal_payments (
+      payment_id text primary key,
+      position serial,
+      account_id uuid not null,
+      card_id uuid not null,
+      merchant_name text not null,
+      amount_cents bigint not null,
+      state text not null
+    );
+
+    create table if not exists shop_orders (
+      id text primary key,
+      position serial,
+      status text not null,
+      merchant_name text not null,
+      amount_cents bigint not null,
+      description text not null,
+      return_url text not null,
+      expires_at timestamptz not null,
+      tx_id uuid
     )`.execute(db);
 
   return db;

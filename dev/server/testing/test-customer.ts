@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   limits,
   photoKinds,
+  type Card,
   type Client,
   type Input,
   type Overview,
@@ -9,6 +10,9 @@ import {
   type Topup,
   type Transaction,
 } from '@pots/contract';
+import { informCardProcessor } from '@pots/server/cards/inform-processor.ts';
+import type { Order } from '../stand-ins/web-shop.ts';
+import type { World } from '../world.ts';
 import { sampleDetails, samplePicture } from './samples.ts';
 import type { TestPhone } from './test-phone.ts';
 
@@ -27,7 +31,10 @@ export class TestCustomer implements Credentials {
   readonly phone: TestPhone;
   readonly api: Client;
 
-  constructor({ email, password }: Credentials, phone: TestPhone) {
+  readonly #world: World;
+
+  constructor(world: World, { email, password }: Credentials, phone: TestPhone) {
+    this.#world = world;
     this.email = email;
     this.password = password;
     this.phone = phone;
@@ -98,6 +105,40 @@ export class TestCustomer implements Credentials {
     const topup = await this.api.createTopup({ ...request, idempotencyKey });
 
     return { ...topup, paymentId: topup.checkoutUrl.replace(/.*\//u, '') };
+  }
+
+  /** Orders a card, and reads its last four digits from the letter. */
+  async orderCard(): Promise<{ cardId: string; last4: string }> {
+    const { id } = await this.api.orderCard({ idempotencyKey: randomUUID() }, this.phone.key());
+    const { bank } = this.#world.server;
+    const issued = bank.db
+      .selectFrom('cards')
+      .select('id')
+      .where('id', '=', id)
+      .where('last4', 'is not', null);
+
+    // More than once only where a worker has taken the order first.
+    while (!(await issued.executeTakeFirst())) await informCardProcessor(bank);
+
+    return { cardId: id, last4: (await this.#world.cardNetwork.card(id)).last4 };
+  }
+
+  /** Ordered, activated and linked. */
+  async activeCard({ potId }: { potId?: string } = {}): Promise<Card> {
+    const { cardId, last4 } = await this.orderCard();
+    await this.api.activateCard({ cardId, last4, pin: '7391' }, this.phone.key());
+
+    return this.api.linkCard({ cardId, potId });
+  }
+
+  async payOrder(
+    { id: requestId, amountCents, merchantName }: Order,
+    { potId, idempotencyKey = randomUUID() }: { potId: string; idempotencyKey?: string },
+  ): Promise<Transaction> {
+    const payment = { requestId, amountCents, merchantName, potId, idempotencyKey };
+    const receipt = await this.api.payIdealRequest(payment, this.phone.key());
+
+    return receipt.transaction;
   }
 
   /** Every page, newest first. */

@@ -30,6 +30,7 @@ export const test = base.extend<Fixtures>({
   async bank({ bankOfThisFile: bank }, provide) {
     bank.otherBank.mode = 'book';
     bank.checkout.mode = 'normal';
+    bank.shop.mode = 'accept';
 
     await provide(bank);
 
@@ -55,4 +56,15 @@ export function ending(request: Promise<unknown>): Promise<string> {
 
 export function times<Result>(count: number, act: (index: number) => Result): Result[] {
   return Array.from({ length: count }, (_, index) => act(index));
+}
+
+/** Posts JSON past the typed client, which would not send it like this. */
+export async function statusOfPost(url: string, headers: object, body: string): Promise<number> {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', ...headers },
+    body,
+  });
+
+  return response.status;
 }

@@ -1,5 +1,5 @@
 import { publicKeyOf, randomSecret, signRequest } from '@pots/contract';
-import { ending, endings, landlord, test, times } from '@pots/dev-server/testing';
+import { ending, endings, landlord, test, statusOfPost, times } from '@pots/dev-server/testing';
 import { expect } from 'vitest';
 
 test.beforeEach(({ bank, anna }) => bank.payIn(anna, { amountCents: 100_00 }));
@@ -18,19 +18,13 @@ test('an access token alone, or a signature for anything else, sends no money', 
   };
   const signed = (change: object) =>
     signRequest(anna.phone.key(), 'transfer', { ...transfer, ...change });
-
-  async function statusWith(signature: string) {
-    const response = await fetch(`${bank.url}/transfers`, {
-      method: 'POST',
-      headers: {
-        authorization: `Bearer ${anna.phone.tokens.accessToken}`,
-        'content-type': 'application/json',
-        'pots-signature': signature,
-      },
-      body: JSON.stringify(transfer),
-    });
-    return response.status;
-  }
+  const authorization = `Bearer ${anna.phone.tokens.accessToken}`;
+  const statusWith = (signature: string) =>
+    statusOfPost(
+      `${bank.url}/transfers`,
+      { authorization, 'pots-signature': signature },
+      JSON.stringify(transfer),
+    );
 
   expect(await statusWith('')).toBe(403);
   expect(await statusWith(signed({ amountCents: 1 }))).toBe(403);

@@ -7,6 +7,7 @@ import { signIn } from './migrations/0001-sign-in.ts';
 import { customers } from './migrations/0002-customers.ts';
 import { ledger } from './migrations/0003-ledger.ts';
 import { payments } from './migrations/0004-payments.ts';
+import { cardsAndIdeal } from './migrations/0005-cards-and-ideal.ts';
 
 function script(statements: string): Migration {
   return {
@@ -22,6 +23,7 @@ const migrations = {
   '0002-customers': script(customers),
   '0003-ledger': script(ledger),
   '0004-payments': script(payments),
+  '0005-cards-and-ideal': script(cardsAndIdeal),
 };
 
 export async function migrate(databaseUrl: string, log: Logger): Promise<void> {

@@ -1,6 +1,8 @@
 import type {
   AccountState,
+  CardState,
   Day,
+  DeclineReason,
   FailureReason,
   KycState,
   Language,
@@ -76,6 +78,8 @@ export interface Tables {
     revision: Generated<number>;
     spentDay: Day | null;
     spentCents: Generated<number>;
+    owedCents: Generated<number>;
+    owedSince: Day | null;
     openedAt: Date;
   };
   pots: {
@@ -97,6 +101,7 @@ export interface Tables {
     accountId: string;
     potId: string;
     amountCents: number;
+    owedCents: number;
     type: TransactionType;
     state: TransactionState;
     counterpartyName: string | null;
@@ -160,6 +165,39 @@ export interface Tables {
     transactionId: string | null;
     createdAt: Date;
   };
+  cards: DueWork & {
+    id: string;
+    position: Generated<number>;
+    accountId: string;
+    idempotencyKey: string;
+    linkedPotId: string;
+    state: CardState;
+    delivery: Pick<PersonalDetails, 'street' | 'postcode' | 'city' | 'country'> & { name: string };
+    last4: string | null;
+    wrongTries: Generated<number>;
+    orderedAt: Date;
+    activatedAt: Date | null;
+  };
+  cardPayments: {
+    accountId: string;
+    paymentId: string;
+    potId: string;
+    holdId: string | null;
+    settledCents: number;
+    isClosed: boolean;
+  };
+  cardDeclines: {
+    id: string;
+    position: number;
+    accountId: string;
+    potId: string;
+    merchantName: string | null;
+    amountCents: number;
+    reason: DeclineReason;
+    shortCents: number;
+    createdAt: Date;
+  };
+  claimedRequests: { requestId: string; accountId: string; transactionId: string };
   exceptions: {
     id: string;
     kind: string;

@@ -8,6 +8,8 @@ interface Exception {
     | 'contradicting_incoming_transfer'
     | 'unreturnable_transfer'
     | 'money_in_closed_account'
+    | 'unknown_card'
+    | 'old_debt'
     | 'unplaced_topup';
   /** The id of what it is about. A kind is listed once for each reference. */
   reference: string;

@@ -6,6 +6,10 @@ export const taskNames = [
   'deliver-transfers',
   'return-transfers',
   'recheck-topups',
+  'confirm-ideal-payments',
+  'inform-card-processor',
+  'expire-card-holds',
+  'list-old-debts',
   'send-mail',
   'forget-expired-sign-ins',
 ] as const;

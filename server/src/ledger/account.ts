@@ -1,4 +1,4 @@
-import type { AccountState, Day, Transaction } from '@pots/contract';
+import type { AccountState, CardState, Day, Transaction } from '@pots/contract';
 import type { KeyResult } from './once.ts';
 
 export interface LivePot {
@@ -14,15 +14,41 @@ export interface Spending {
   spentCents: number;
 }
 
+/** What the ledger keeps on the account's own row. */
+export interface Standing extends Spending {
+  owedCents: number;
+  owedSince: Day | null;
+}
+
+export interface LinkedCard {
+  id: string;
+  state: CardState;
+  linkedPotId: string;
+}
+
+/** What the processor's messages about one payment add up to so far. */
+export interface CardPayment {
+  paymentId: string;
+  potId: string;
+  /** The transaction that its authorisation made. */
+  holdId: string | null;
+  settledCents: number;
+  /** Finally settled, reversed or expired: nothing may be reserved for it any more. */
+  isClosed: boolean;
+}
+
 /** What the rules know of an account, read under its lock. */
-export interface Account extends Spending {
+export interface Account extends Standing {
   id: string;
   iban: string;
   state: AccountState;
   pots: Map<string, LivePot>;
-  /** Only those that the commands at hand refer to, and the same for `keyResults`. */
+
+  // Of these, only the ones that the commands at hand refer to.
   transactions: Map<string, Transaction>;
   keyResults: KeyResult[];
+  cards: Map<string, LinkedCard>;
+  cardPayments: Map<string, CardPayment>;
 }
 
 /** The pot, or Main where it has been deleted or none is named. */
@@ -31,6 +57,13 @@ export function potOrMain(account: Account, potId: string | undefined): LivePot 
   if (!pot) throw new Error(`Account ${account.id} has no main pot`);
 
   return pot;
+}
+
+/** The transaction that still reserves money for a card payment, if any. */
+export function openHold(account: Account, { holdId }: CardPayment): Transaction | undefined {
+  const hold = holdId ? account.transactions.get(holdId) : undefined;
+
+  return hold?.state === 'pending' ? hold : undefined;
 }
 
 /** Every money row carries its account's id, so that the tables can be sharded by it. */

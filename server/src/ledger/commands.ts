@@ -1,13 +1,27 @@
-import type { FailureReason, Transaction } from '@pots/contract';
+import type { FailureReason, RefusalCode, TransactionType } from '@pots/contract';
 import type { TaskName } from '../jobs/jobs.ts';
 import type { BankBook } from './entry.ts';
 import type { Once } from './once.ts';
 
 /** How a payment reads in the customer's Activity. */
-export type Label = Pick<
-  Transaction,
-  'type' | 'counterpartyName' | 'counterpartyIban' | 'description'
->;
+export interface Label {
+  type: TransactionType;
+  counterpartyName?: string | null;
+  counterpartyIban?: string | null;
+  description?: string;
+}
+
+export interface Payment {
+  once: Once;
+  amountCents: number;
+  label: Label;
+}
+
+/** The task that sees a pending payment through, and when it first looks at it. */
+export interface FollowUp {
+  task: TaskName;
+  dueAt: string;
+}
 
 /** Between two pots of the account. */
 export interface Move {
@@ -19,23 +33,34 @@ export interface Move {
 }
 
 /** Money from outside. It lands in Main unless it names a pot that still exists. */
-export interface Credit {
+export interface Credit extends Payment {
   kind: 'credit';
-  once: Once;
   from: BankBook;
   potId?: string;
-  amountCents: number;
-  label: Label;
 }
 
-/** A pending payment: the money leaves the pot now, and the task sees it through. */
-export interface Hold {
-  kind: 'hold';
+/** Pays off what a card settlement left owed. */
+export interface Repay {
+  kind: 'repay';
   once: Once;
   potId: string;
   amountCents: number;
-  label: Label;
+}
+
+/** A pending payment: the money leaves the pot now, and the task sees it through. */
+export interface Hold extends Payment {
+  kind: 'hold';
+  potId: string;
   task: TaskName;
+  /** The iDEAL request that it pays. Only one payment in the whole bank can claim it. */
+  requestId?: string;
+}
+
+/** Makes a feature's own refusal the result of a key, unless the key has a result already. */
+export interface Refuse {
+  kind: 'refuse';
+  once: Once;
+  code: RefusalCode;
 }
 
 /** A pending payment arrived. */
@@ -60,8 +85,41 @@ export interface Reverse {
   reason: FailureReason;
 }
 
+interface OnCard {
+  cardId: string;
+  paymentId: string;
+}
+
+/** Reserves a card payment in the linked pot, or declines it. */
+export interface Authorise extends Payment, OnCard {
+  kind: 'authorise';
+  expiry: FollowUp;
+}
+
+/** Books what a card payment, or a part of it, really cost. */
+export interface Capture extends Payment, OnCard {
+  kind: 'capture';
+  isFinal: boolean;
+}
+
+/** Gives back what is still reserved for a card payment. */
+export interface Void extends OnCard {
+  kind: 'void';
+  reason: FailureReason;
+}
+
+/** Money back from a merchant, to the pot that paid. */
+export interface Refund extends Payment {
+  kind: 'refund';
+  cardId: string;
+  paymentId: string | undefined;
+}
+
+export type CardCommand = Authorise | Capture | Void | Refund;
+
 /**
  * All that can happen to an account's money. Each is safe to submit twice: those that create a
  * transaction carry a key, and the others only ever take a transaction forward.
  */
-export type Command = Move | Credit | Hold | Settle | Release | Reverse;
+export type Command =
+  Move | Credit | Repay | Hold | Refuse | Settle | Release | Reverse | CardCommand;

@@ -4,7 +4,7 @@ import type { Pool, PoolClient } from 'pg';
 import type { Clock } from '../clock.ts';
 import type { Jobs } from '../jobs/jobs.ts';
 import { Draft, type Outcome } from './draft.ts';
-import { loadAccounts, type Submission, type WhenLocked } from './load-accounts.ts';
+import { loadBatch, type Submission, type WhenLocked } from './load-batch.ts';
 import { writeDraft } from './write-draft.ts';
 
 interface Dependencies {
@@ -41,13 +41,13 @@ async function transact(
   batch: Submission[],
   whenLocked: WhenLocked,
 ): Promise<(Outcome | undefined)[]> {
-  const [, accounts] = await Promise.all([
+  const [, { accounts, claimedRequests }] = await Promise.all([
     client.query('begin'),
-    loadAccounts(client, batch, whenLocked),
+    loadBatch(client, batch, whenLocked),
   ]);
 
   const now = clock.now();
-  const draft = new Draft({ now: now.toISOString(), today: dayOf(now), newId });
+  const draft = new Draft({ now: now.toISOString(), today: dayOf(now), newId, claimedRequests });
   const outcomes = batch.map(({ accountId, command }) => {
     const account = accounts.get(accountId);
     return account && draft.run(account, command);

@@ -1,19 +1,16 @@
-import type { Day, Receipt, Transaction } from '@pots/contract';
+import type { Day, Decline, Receipt, RefusalCode, Transaction } from '@pots/contract';
 import type { TaskName } from '../jobs/jobs.ts';
-import type { Account, LivePot, Owned } from './account.ts';
-import type { Command, Hold } from './commands.ts';
-import { decide } from './decide.ts';
-import { refuse, type Booking, type Context, type Decision, type Refused } from './decision.ts';
+import type { Account, CardPayment, LivePot, Owned } from './account.ts';
+import type { Command, FollowUp } from './commands.ts';
 import type { Entry, Posting } from './entry.ts';
 import { refusalOfRepeat, type KeyResult, type Once } from './once.ts';
+import { decide } from './rules/decide.ts';
+import type { Context, Decision } from './rules/decision.ts';
 
-export type Outcome = { ok: true; receipt: Receipt } | Refused;
-
-interface PendingPayment {
-  id: string;
-  potId: string;
-  task: TaskName;
-  dueAt: string;
+/** A command that touched no transaction has neither. */
+export interface Outcome {
+  refusal?: RefusalCode;
+  receipt?: Receipt;
 }
 
 interface EntryRow {
@@ -26,65 +23,90 @@ interface EntryRow {
 /** A batch in memory: it runs commands one after another, and collects what must be written. */
 export class Draft {
   readonly transactions = new Map<string, Owned<Transaction>>();
-  readonly newPendingPayments = new Map<string, Owned<PendingPayment>>();
+  readonly newPendingPayments = new Map<string, Owned<FollowUp & { id: string; potId: string }>>();
   readonly endedPendingPayments: string[] = [];
   readonly entries: Owned<EntryRow>[] = [];
   readonly postings: Owned<Posting & { entryId: string; day: Day }>[] = [];
   readonly keyResults: Owned<KeyResult>[] = [];
+  readonly claims: Owned<{ requestId: string; transactionId: string }>[] = [];
+  readonly cardPayments = new Map<string, Owned<CardPayment>>();
+  readonly declines: Owned<Decline>[] = [];
   readonly changedPots = new Set<LivePot>();
   readonly changedAccounts = new Set<Account>();
   readonly tasks = new Set<TaskName>();
 
   readonly #context: Context;
+  readonly #claimedRequests: Set<string>;
 
   constructor(context: Context) {
-    this.#context = context;
+    this.#claimedRequests = new Set(context.claimedRequests);
+    this.#context = { ...context, claimedRequests: this.#claimedRequests };
   }
 
   /** Changes `account` as well, so that the next command sees what this one did. */
   run(account: Account, command: Command): Outcome {
     const once = 'once' in command ? command.once : undefined;
 
-    const repeated = once && repeatEarlierOutcome(account, once);
-    if (repeated) return repeated;
+    const earlier = once && earlierDecision(account, once);
+    if (earlier) return outcomeOf(account, earlier);
 
     const decision = decide(account, command, this.#context);
     if (once) this.#remember(account, once, decision);
-    if (!decision.ok) return decision;
+    this.#book(account, command, decision);
+    this.#noteCardPayment(account, decision);
 
-    if (decision.entries.length > 0) this.#book(account, command, decision);
-    return receiptFor(account, decision.transactions[0]);
+    return outcomeOf(account, decision);
   }
 
-  #remember(account: Account, once: Once, decision: Decision): void {
+  #remember(account: Account, once: Once, { transactions, refusal }: Decision): void {
     const result = {
       ...once,
       accountId: account.id,
-      transactionId: decision.ok ? decision.transactions[0].id : null,
-      refusalCode: decision.ok ? null : decision.code,
+      transactionId: transactions?.[0]?.id ?? null,
+      refusalCode: refusal ?? null,
     };
 
     account.keyResults.push(result);
     this.keyResults.push(result);
   }
 
-  #book(account: Account, command: Command, { transactions, entries, spending }: Booking): void {
-    for (const transaction of transactions) this.#save(account, transaction);
-    for (const entry of entries) this.#post(account, entry, command.kind, transactions[0].id);
+  #book(account: Account, command: Command, decision: Decision): void {
+    const { transactions = [], entries, standing, followUp, claimedRequest } = decision;
+    const [answer] = transactions;
+    if (!answer || !entries) return;
 
-    this.changedAccounts.add(Object.assign(account, spending));
-    if (command.kind === 'hold') this.#followUp(account, transactions[0], command);
+    for (const transaction of transactions) this.#save(account, transaction);
+    for (const entry of entries) this.#post(account, entry, command.kind, answer.id);
+    this.changedAccounts.add(Object.assign(account, standing));
+
+    if (followUp) {
+      const { id, potId } = answer;
+      this.newPendingPayments.set(id, { id, accountId: account.id, potId, ...followUp });
+      if (followUp.dueAt === this.#context.now) this.tasks.add(followUp.task);
+    }
+
+    if (claimedRequest) {
+      this.#claimedRequests.add(claimedRequest);
+      this.claims.push({
+        requestId: claimedRequest,
+        accountId: account.id,
+        transactionId: answer.id,
+      });
+    }
   }
 
-  #followUp(account: Account, { id, potId }: Transaction, { task }: Hold): void {
-    this.newPendingPayments.set(id, {
-      id,
-      accountId: account.id,
-      potId,
-      task,
-      dueAt: this.#context.now,
-    });
-    this.tasks.add(task);
+  #noteCardPayment(account: Account, { cardPayment, decline }: Decision): void {
+    const accountId = account.id;
+
+    if (cardPayment) {
+      account.cardPayments.set(cardPayment.paymentId, cardPayment);
+      this.cardPayments.set(accountId + cardPayment.paymentId, { ...cardPayment, accountId });
+    }
+
+    if (decline) {
+      this.declines.push({ ...decline, accountId });
+      this.changedAccounts.add(account);
+    }
   }
 
   #save(account: Account, transaction: Transaction): void {
@@ -118,26 +140,29 @@ export class Draft {
   }
 }
 
-function repeatEarlierOutcome(account: Account, once: Once): Outcome | undefined {
+function earlierDecision(account: Account, once: Once): Decision | undefined {
   const earlier = account.keyResults.find(
     ({ key, origin }) => key === once.key && origin === once.origin,
   );
   if (!earlier) return undefined;
 
-  const refusalCode = refusalOfRepeat(earlier, once);
-  if (refusalCode) return refuse(refusalCode);
+  const refusal = refusalOfRepeat(earlier, once);
+  if (refusal) return { refusal };
 
   const transaction = earlier.transactionId && account.transactions.get(earlier.transactionId);
-  if (!transaction) throw new Error(`Key ${once.key} has neither a refusal nor a transaction`);
-
-  return receiptFor(account, transaction);
+  return { transactions: transaction ? [transaction] : [] };
 }
 
-function receiptFor(account: Account, transaction: Transaction): Outcome {
+function outcomeOf(
+  account: Account,
+  { refusal, transactions: [transaction] = [] }: Decision,
+): Outcome {
+  if (!transaction) return { refusal };
+
   const balances = [transaction.potId, transaction.otherPotId].flatMap((potId) => {
     const pot = potId && account.pots.get(potId);
     return pot ? [{ potId: pot.id, balanceCents: pot.balanceCents }] : [];
   });
 
-  return { ok: true, receipt: { transaction, balances } };
+  return { receipt: { transaction, balances } };
 }

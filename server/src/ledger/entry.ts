@@ -6,6 +6,9 @@ export type BankBook =
   /** Transfers between two of our customers. It is zero once both halves are booked. */
   | 'between_customers'
   | 'ideal'
+  | 'card'
+  /** What a customer's card payments took beyond what their pots held. */
+  | 'owed'
   /** Arrived, and belongs to no customer. */
   | 'suspense';
 
@@ -22,6 +25,11 @@ export type Entry = Posting[];
 
 export function entry(amountCents: number, { from, to }: { from: Place; to: Place }): Entry {
   return [posting(from, -amountCents), posting(to, amountCents)];
+}
+
+/** An entry with more than two sides. Those of zero cents are left out. */
+export function splitEntry(sides: [place: Place, amountCents: number][]): Entry {
+  return sides.filter(([, cents]) => cents !== 0).map((side) => posting(...side));
 }
 
 function posting(place: Place, amountCents: number): Posting {

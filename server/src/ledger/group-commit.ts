@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import { Overloaded } from '../overloaded.ts';
 import type { Outcome } from './draft.ts';
-import type { Submission, WhenLocked } from './load-accounts.ts';
+import type { Submission, WhenLocked } from './load-batch.ts';
 
 /** Batches in flight. */
 export const LANES = 2;
@@ -111,7 +111,7 @@ export class GroupCommit {
     for (const ticket of tickets) {
       try {
         const left = await this.#sideLane(() => this.#commitAndAnswer([ticket], 'wait'));
-        if (left.length > 0) throw new Error(`Account ${accountId} does not exist`);
+        if (left.length > 0) ticket.answer.resolve({ refusal: 'not_found' });
       } catch (error) {
         ticket.answer.reject(error);
       }

@@ -11,7 +11,7 @@ import { GroupCommit, LANES, SIDE_LANES } from './group-commit.ts';
 /** The only way to change a balance. Nothing is answered before its commit is durable. */
 export interface Ledger {
   submit(accountId: string, command: Command): Promise<Outcome>;
-  /** As `submit`, but a refusal is thrown. */
+  /** As `submit`, for a command that has a transaction. A refusal is thrown. */
   book(accountId: string, command: Command): Promise<Receipt>;
   close(): Promise<void>;
 }
@@ -49,10 +49,11 @@ export function openLedger(
     submit: (accountId, command) => queue.submit({ accountId, command }),
 
     async book(accountId, command) {
-      const outcome = await queue.submit({ accountId, command });
-      if (!outcome.ok) throw new Refusal(outcome.code);
+      const { refusal, receipt } = await queue.submit({ accountId, command });
+      if (refusal) throw new Refusal(refusal);
+      if (!receipt) throw new Error(`A ${command.kind} made no transaction`);
 
-      return outcome.receipt;
+      return receipt;
     },
 
     close: () => pool.end(),

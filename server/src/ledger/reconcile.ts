@@ -34,6 +34,14 @@ export async function reconcile(db: Database): Promise<string[]> {
     group by account_id having sum(cents) <> 0
 
     union all
+    select 'the debt of account ' || account_id || ' differs from its postings'
+    from (
+      select account_id, amount_cents from postings where book = 'owed'
+      union all select id, owed_cents from accounts where owed_since is not null
+    ) as both_sides
+    group by account_id having sum(amount_cents) <> 0
+
+    union all
     select 'transaction ' || id || ' is pending and not followed up, or the reverse'
     from (
       select id from transactions where state = 'pending'

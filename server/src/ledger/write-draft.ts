@@ -13,13 +13,15 @@ const WRITES: Write[] = [
     sql: `
       insert into transactions (
         id, account_id, pot_id, amount_cents, type, state, counterparty_name, counterparty_iban,
-        other_pot_id, description, failure_reason, idempotency_key, created_at, booked_at)
+        other_pot_id, description, failure_reason, idempotency_key, created_at, booked_at,
+        owed_cents)
       select * from json_to_recordset($rows) as (
         id uuid, "accountId" uuid, "potId" uuid, "amountCents" bigint, type transaction_type,
         state transaction_state, "counterpartyName" text, "counterpartyIban" text,
         "otherPotId" uuid, description text, "failureReason" text, "idempotencyKey" uuid,
-        "createdAt" timestamptz, "bookedAt" timestamptz)
+        "createdAt" timestamptz, "bookedAt" timestamptz, "owedCents" bigint)
       on conflict (id) do update set
+        amount_cents = excluded.amount_cents, owed_cents = excluded.owed_cents,
         state = excluded.state, other_pot_id = excluded.other_pot_id,
         failure_reason = excluded.failure_reason, booked_at = excluded.booked_at`,
   },
@@ -60,15 +62,19 @@ const WRITES: Write[] = [
   },
   {
     rows: (draft) =>
-      [...draft.changedAccounts].map(({ id, spentDay, spentCents }) => ({
+      [...draft.changedAccounts].map(({ id, spentDay, spentCents, owedCents, owedSince }) => ({
         id,
         spentDay,
         spentCents,
+        owedCents,
+        owedSince,
       })),
     sql: `
       update accounts
-      set revision = revision + 1, spent_day = "spentDay", spent_cents = "spentCents"
-      from json_to_recordset($rows) as changed (id uuid, "spentDay" date, "spentCents" bigint)
+      set revision = revision + 1, spent_day = "spentDay", spent_cents = "spentCents",
+        owed_cents = "owedCents", owed_since = "owedSince"
+      from json_to_recordset($rows) as changed (
+        id uuid, "spentDay" date, "spentCents" bigint, "owedCents" bigint, "owedSince" date)
       where accounts.id = changed.id`,
   },
   {
@@ -79,6 +85,34 @@ const WRITES: Write[] = [
       select * from json_to_recordset($rows) as (
         "accountId" uuid, key uuid, origin key_origin, "requestHash" text, "transactionId" uuid,
         "refusalCode" text)`,
+  },
+  {
+    rows: (draft) => draft.claims,
+    // Where two batches claim one request, the second fails here and is decided again.
+    sql: `
+      insert into claimed_requests (request_id, account_id, transaction_id)
+      select * from json_to_recordset($rows) as (
+        "requestId" text, "accountId" uuid, "transactionId" uuid)`,
+  },
+  {
+    rows: (draft) => [...draft.cardPayments.values()],
+    sql: `
+      insert into card_payments (account_id, payment_id, pot_id, hold_id, settled_cents, is_closed)
+      select * from json_to_recordset($rows) as (
+        "accountId" uuid, "paymentId" text, "potId" uuid, "holdId" uuid, "settledCents" bigint,
+        "isClosed" boolean)
+      on conflict (account_id, payment_id) do update set
+        hold_id = excluded.hold_id, settled_cents = excluded.settled_cents,
+        is_closed = excluded.is_closed`,
+  },
+  {
+    rows: (draft) => draft.declines,
+    sql: `
+      insert into card_declines (
+        id, account_id, pot_id, merchant_name, amount_cents, reason, short_cents, created_at)
+      select * from json_to_recordset($rows) as (
+        id uuid, "accountId" uuid, "potId" uuid, "merchantName" text, "amountCents" bigint,
+        reason text, "shortCents" bigint, "createdAt" timestamptz)`,
   },
 ];
 

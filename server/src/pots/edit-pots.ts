@@ -1,15 +1,16 @@
 import { randomUUIDv7 as newId } from 'node:crypto';
 import {
+  isLinkedTo,
   isPotNameTaken,
   limits,
   nextPotColour,
   potNameKey,
   Refusal,
-  type Pot,
 } from '@pots/contract';
+import { newestCard } from '../cards/cards.ts';
 import type { Handler } from '../http/handler.ts';
 import { withAccountLock } from '../ledger/account-lock.ts';
-import { livePots } from './live-pots.ts';
+import { findPot, livePots } from './live-pots.ts';
 
 export const createPot: Handler<'createPot'> = ({ db, clock }, input, { accountId }) =>
   withAccountLock(db, accountId, async (transaction) => {
@@ -58,6 +59,7 @@ export const updatePot: Handler<'updatePot'> = ({ db }, { potId, ...changes }, {
 export const deletePot: Handler<'deletePot'> = ({ db, clock }, { potId }, { accountId }) =>
   withAccountLock(db, accountId, async (transaction) => {
     const pot = findPot(await livePots(transaction, accountId), potId);
+    const card = await newestCard(transaction, accountId);
     const pendingPayment = await transaction
       .selectFrom('pendingPayments')
       .select('id')
@@ -66,6 +68,7 @@ export const deletePot: Handler<'deletePot'> = ({ db, clock }, { potId }, { acco
       .executeTakeFirst();
 
     if (pot.isMain) throw new Refusal('main_pot_fixed');
+    if (isLinkedTo(card, potId)) throw new Refusal('pot_linked_to_card');
     if (pot.balanceCents > 0) throw new Refusal('pot_not_empty');
     if (pendingPayment) throw new Refusal('pot_has_pending_payment');
 
@@ -77,10 +80,3 @@ export const deletePot: Handler<'deletePot'> = ({ db, clock }, { potId }, { acco
 
     return {};
   });
-
-function findPot(pots: Pot[], potId: string): Pot {
-  const pot = pots.find(({ id }) => id === potId);
-  if (!pot) throw new Refusal('not_found');
-
-  return pot;
-}

@@ -18,6 +18,9 @@ export async function loadProviders(settings: Settings): Promise<Providers> {
   if (providers.clearing && !settings.clearingSecret) {
     throw new SettingsError('CLEARING_SECRET is missing, and the clearing provider needs it');
   }
+  if (providers.cardProcessor && !settings.cardSecret) {
+    throw new SettingsError('CARD_SECRET is missing, and the card processor needs it');
+  }
 
   return providers;
 }

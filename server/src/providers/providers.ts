@@ -1,8 +1,14 @@
+import type { CardProcessor } from './card-processor.ts';
 import type { Clearing } from './clearing.ts';
 import type { IdealProvider } from './ideal-provider.ts';
+import type { IdealScheme } from './ideal-scheme.ts';
 
 /** A feature whose provider is missing answers "unavailable" before any money moves. */
 export interface Providers {
   clearing?: Clearing;
+  /** For top-ups. */
   ideal?: IdealProvider;
+  /** For paying merchants. */
+  idealScheme?: IdealScheme;
+  cardProcessor?: CardProcessor;
 }

@@ -71,17 +71,17 @@ async function credit(bank: Bank, topup: TopupRow, amount: IdealAmount): Promise
   const paid = `${amount.currency} ${amount.value}`;
   if (paid !== asked) return leaveToOperators(bank, topup, `We asked ${asked}; ${paid} was paid.`);
 
-  const outcome = await bank.ledger.submit(topup.accountId, {
+  const { receipt } = await bank.ledger.submit(topup.accountId, {
     kind: 'credit',
     once: oncePerEvent('topup', topup.id),
     from: 'ideal',
     potId: topup.potId,
     amountCents: topup.amountCents,
-    label: { type: 'ideal_topup', counterpartyName: null, counterpartyIban: null, description: '' },
+    label: { type: 'ideal_topup' },
   });
-  if (!outcome.ok) return leaveToOperators(bank, topup, `${paid} was paid to a closed account.`);
+  if (!receipt) return leaveToOperators(bank, topup, `${paid} was paid to a closed account.`);
 
-  const { id: transactionId, potId } = outcome.receipt.transaction;
+  const { id: transactionId, potId } = receipt.transaction;
   return { status: 'paid', transactionId, potId, dueAt: null };
 }
 

@@ -23,7 +23,7 @@ export async function creditPayee(
     .executeTakeFirst();
   if (!account) return 'AC01';
 
-  const outcome = await ledger.submit(account.id, {
+  const { refusal } = await ledger.submit(account.id, {
     kind: 'credit',
     ...source,
     amountCents,
@@ -36,5 +36,5 @@ export async function creditPayee(
   });
 
   // Only a closed account refuses a credit.
-  return outcome.ok ? undefined : 'AC04';
+  return refusal && 'AC04';
 }

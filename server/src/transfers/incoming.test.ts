@@ -1,5 +1,5 @@
 import type { TestBank } from '@pots/dev-server/test-bank.ts';
-import { test as base, times } from '@pots/dev-server/testing';
+import { test as base, statusOfPost, times } from '@pots/dev-server/testing';
 import { expect } from 'vitest';
 import { before, MINUTE_MS } from '../clock.ts';
 import { signCallback } from '../providers/callback-signature.ts';
@@ -93,16 +93,8 @@ test('an unsigned, wrongly signed, altered or stale callback changes nothing', a
 }) => {
   const secret = bank.server.bank.settings.clearingSecret!;
   const callback = { id: '1', sentAt: new Date(bank.now()), body: JSON.stringify(salary) };
-
-  async function statusWith(signature: object) {
-    const headers = { 'content-type': 'application/json', ...signature };
-    const response = await fetch(`${bank.url}/callbacks/clearing`, {
-      method: 'POST',
-      headers,
-      body: callback.body,
-    });
-    return response.status;
-  }
+  const statusWith = (signature: object) =>
+    statusOfPost(`${bank.url}/callbacks/clearing`, signature, callback.body);
 
   expect(await statusWith({})).toBe(403);
   expect(await statusWith(signCallback('another secret', callback))).toBe(403);

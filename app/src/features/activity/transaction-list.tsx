@@ -1,22 +1,23 @@
-import { dayOf, type Day, type Transaction } from '@pots/contract';
+import { dayOf, type Day } from '@pots/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTransactions, type TransactionFilter } from '../../api/transactions.ts';
+import { useTransactions, type Happening, type TransactionFilter } from '../../api/transactions.ts';
 import { useFormat } from '../../i18n/format.ts';
 import { NotLoaded, Skeleton } from '../../ui/loaded.tsx';
 import { useEdges } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { size, useColours } from '../../ui/theme.ts';
 import { useToday } from '../../ui/use-now.ts';
+import { DeclineRow } from '../cards/decline-row.tsx';
 import { TransactionRow } from './transaction-row.tsx';
 import type { Viewpoint } from './wording.ts';
 
 const DAY_MS = 24 * 60 * 60_000;
 
 interface Item {
-  transaction: Transaction;
+  happening: Happening;
   day: Day;
   opensDay: boolean;
   closesDay: boolean;
@@ -46,8 +47,8 @@ export function TransactionList({ filter, header, whenEmpty }: Props): ReactNode
   return (
     <FlashList
       data={items}
-      keyExtractor={({ transaction }) => transaction.id}
-      getItemType={({ opensDay }) => Number(opensDay)}
+      keyExtractor={({ happening }) => happening.id}
+      getItemType={({ happening, opensDay }) => `${'type' in happening} ${opensDay}`}
       renderItem={({ item }) => <ListItem {...item} viewpoint={viewpoint} />}
       // Otherwise a new transaction arrives above the top, out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -65,26 +66,29 @@ export function TransactionList({ filter, header, whenEmpty }: Props): ReactNode
   );
 }
 
-function toItems(transactions: Transaction[], viewpoint: Viewpoint): Item[] {
-  // A move has a transaction in each of its pots. For the whole account one is enough.
-  const shown = transactions.filter(
-    ({ type, amountCents }) => viewpoint === 'pot' || type !== 'internal' || amountCents < 0,
-  );
-  const dated = shown.map((transaction) => ({
-    transaction,
-    day: dayOf(new Date(transaction.createdAt)),
+function toItems(happenings: Happening[], viewpoint: Viewpoint): Item[] {
+  const shown =
+    viewpoint === 'pot' ? happenings : happenings.filter((one) => !isArrivalOfMove(one));
+  const dated = shown.map((happening) => ({
+    happening,
+    day: dayOf(new Date(happening.createdAt)),
   }));
 
-  return dated.map(({ transaction, day }, index) => ({
-    transaction,
+  return dated.map(({ happening, day }, index) => ({
+    happening,
     day,
     opensDay: dated[index - 1]?.day !== day,
     closesDay: dated[index + 1]?.day !== day,
   }));
 }
 
+/** A move has a transaction in each of its pots. For the whole account one is enough. */
+function isArrivalOfMove(happening: Happening): boolean {
+  return 'type' in happening && happening.type === 'internal' && happening.amountCents > 0;
+}
+
 function ListItem({
-  transaction,
+  happening,
   day,
   opensDay,
   closesDay,
@@ -104,7 +108,11 @@ function ListItem({
         ]}
       >
         <View style={!opensDay && { borderTopWidth: 1, borderTopColor: line }}>
-          <TransactionRow transaction={transaction} viewpoint={viewpoint} />
+          {'type' in happening ? (
+            <TransactionRow transaction={happening} viewpoint={viewpoint} />
+          ) : (
+            <DeclineRow decline={happening} />
+          )}
         </View>
       </View>
     </View>

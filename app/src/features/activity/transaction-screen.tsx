@@ -10,14 +10,14 @@ import { Notice } from '../../ui/notice.tsx';
 import { Screen, TopBar } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { PaymentSummary } from '../payments/payment-summary.tsx';
-import { faceOf, titleOf, useSetback } from './wording.ts';
+import { faceOf, kindOf, titleOf, useSetback } from './wording.ts';
 
 export function TransactionScreen({ route }: ScreenProps<'Transaction'>): ReactNode {
-  const { t } = useTranslation(['activity', 'ui']);
+  const { t } = useTranslation('activity');
   const query = useTransaction(route.params.transactionId);
 
   return (
-    <Screen header={<TopBar title={t(query.data ? `type.${query.data.type}` : 'ui:loading')} />}>
+    <Screen header={<TopBar title={query.data ? kindOf(t, query.data) : t('detail.title')} />}>
       <Loaded query={query}>{(transaction) => <Details transaction={transaction} />}</Loaded>
     </Screen>
   );
@@ -27,8 +27,17 @@ function Details({ transaction }: { transaction: Transaction }): ReactNode {
   const { t } = useTranslation('activity');
   const format = useFormat();
   const setback = useSetback(transaction);
-  const { id, type, amountCents, state, potName, counterpartyIban, description, bookedAt } =
-    transaction;
+  const {
+    id,
+    type,
+    amountCents,
+    state,
+    potName,
+    counterpartyIban,
+    description,
+    bookedAt,
+    owedCents,
+  } = transaction;
 
   const isMove = type === 'internal';
   const isSigned = !isMove && !setback;
@@ -49,6 +58,10 @@ function Details({ transaction }: { transaction: Transaction }): ReactNode {
       <Card>
         <Fact name={t('detail.state')} value={t(`state.${state}`)} />
         {!isMove && <Fact name={t('detail.pot')} value={potName} />}
+        {owedCents > 0 && (
+          <Fact name={t('detail.price')} value={format.money(owedCents - amountCents)} />
+        )}
+        {owedCents > 0 && <Fact name={t('detail.notCovered')} value={format.money(owedCents)} />}
         {counterpartyIban ? (
           <Fact name={t('detail.iban')} value={formatIban(counterpartyIban)} />
         ) : null}

@@ -8,10 +8,25 @@ import type { IconName } from '../../ui/icon.tsx';
 /** Whether a transaction is seen from inside its pot, or from the whole account. */
 export type Viewpoint = 'pot' | 'account';
 
-const ICONS: { [Type in TransactionType]?: IconName } = { internal: 'move', interest: 'interest' };
+const ICONS: { [Type in TransactionType]?: IconName } = {
+  internal: 'move',
+  card: 'card',
+  interest: 'interest',
+};
 
 export function faceOf({ counterpartyName, type }: Transaction): BadgeFace {
   return counterpartyName ? { initialsOf: counterpartyName } : { icon: ICONS[type] ?? 'moneyIn' };
+}
+
+/** Its type in words. Card transactions come in three kinds. */
+export function kindOf(
+  t: TFunction<'activity'>,
+  { type, amountCents, counterpartyName }: Transaction,
+): string {
+  if (type === 'card' && amountCents > 0) return t('refund');
+  if (type === 'card' && !counterpartyName) return t('repayment');
+
+  return t(`type.${type}`);
 }
 
 export function titleOf(
@@ -20,7 +35,7 @@ export function titleOf(
   viewpoint: Viewpoint,
 ): string {
   const { type, counterpartyName, potName, otherPotName, amountCents } = transaction;
-  if (type !== 'internal' || !otherPotName) return counterpartyName ?? t(`type.${type}`);
+  if (type !== 'internal' || !otherPotName) return counterpartyName ?? kindOf(t, transaction);
 
   const isLeaving = amountCents < 0;
   if (viewpoint === 'pot') return t(isLeaving ? 'movedTo' : 'movedFrom', { pot: otherPotName });

@@ -8,7 +8,7 @@ import { Button } from '../../ui/button.tsx';
 import { ErrorNotice } from '../../ui/notice.tsx';
 import { Screen, TopBar } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
-import { viewfinder } from './photo-camera.tsx';
+import { viewfinderShape } from '../camera/viewfinder.tsx';
 
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactNode {
   const { kind } = route.params;
@@ -39,7 +39,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
             source={{ uri: photoUri }}
             aria-label={t(`${kind}.title`)}
             resizeMode="contain"
-            style={viewfinder}
+            style={viewfinderShape}
           />
           <ErrorNotice error={upload.error} />
           <Button

@@ -42,15 +42,6 @@ export const en = {
     retake: 'Retake',
     whyCamera: 'Pots needs the camera to photograph your ID and your face.',
   },
-  camera: {
-    askTitle: 'Allow the camera',
-    allow: 'Allow camera',
-    deniedTitle: 'Pots has no access to the camera',
-    deniedText: 'You can allow it in your phone’s settings.',
-    openSettings: 'Open settings',
-    broken: 'The camera is not working',
-    brokenText: 'Close other apps that use it, and try again.',
-  },
   terms: {
     title: 'Our terms',
     text: 'They are short. Please read them.',
@@ -111,15 +102,6 @@ export const nl: Translation<typeof en> = {
     use: 'Gebruik deze foto',
     retake: 'Opnieuw',
     whyCamera: 'Pots heeft de camera nodig voor een foto van je identiteitsbewijs en je gezicht.',
-  },
-  camera: {
-    askTitle: 'Geef toegang tot de camera',
-    allow: 'Camera toestaan',
-    deniedTitle: 'Pots mag de camera niet gebruiken',
-    deniedText: 'Je kunt dit toestaan in de instellingen van je telefoon.',
-    openSettings: 'Open instellingen',
-    broken: 'De camera werkt niet',
-    brokenText: 'Sluit andere apps die hem gebruiken en probeer het opnieuw.',
   },
   terms: {
     title: 'Onze voorwaarden',

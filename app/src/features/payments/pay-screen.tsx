@@ -8,7 +8,7 @@ import { Row } from '../../ui/row.tsx';
 import { Screen, TabTitle } from '../../ui/screen.tsx';
 
 export function PayScreen(): ReactNode {
-  const { t } = useTranslation(['payments', 'pots', 'topups', 'ui']);
+  const { t } = useTranslation(['payments', 'ideal', 'pots', 'topups', 'ui']);
   const navigation = useNavigation();
   const isOffline = useIsOffline();
 
@@ -20,6 +20,13 @@ export function PayScreen(): ReactNode {
           title={t('transfer.title')}
           subtitle={t('transfer.text')}
           onPress={() => navigation.navigate('Transfer')}
+          isDisabled={isOffline}
+        />
+        <Row
+          leading={<Tile gradient="berry" icon="qr" />}
+          title="iDEAL"
+          subtitle={t('ideal:choice')}
+          onPress={() => navigation.navigate('Scan')}
           isDisabled={isOffline}
         />
       </Card>

@@ -7,6 +7,7 @@ import { Button } from '../../ui/button.tsx';
 import { Headline } from '../../ui/message.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
+import { BackToMerchant } from './back-to-merchant.tsx';
 import { useResult } from './use-result.ts';
 
 export function PaymentResultScreen({
@@ -30,7 +31,14 @@ export function PaymentResultScreen({
   }
 
   return (
-    <Screen footer={<Button label={t('done')} onPress={finish} />}>
+    <Screen
+      footer={
+        <>
+          {sent.merchant && <BackToMerchant merchant={sent.merchant} isTime={state === 'booked'} />}
+          <Button label={t('done')} onPress={finish} />
+        </>
+      }
+    >
       <Headline {...headline}>
         <Text variant="heading" isCentred>
           {summary}

@@ -22,6 +22,7 @@ export const en = {
   },
   notSent: 'This was not sent',
   understood: 'OK',
+  backTo: 'Back to {{name}}',
 } as const;
 
 export const nl: Translation<typeof en> = {
@@ -46,4 +47,5 @@ export const nl: Translation<typeof en> = {
   },
   notSent: 'Dit is niet verstuurd',
   understood: 'Oké',
+  backTo: 'Terug naar {{name}}',
 };

@@ -68,7 +68,7 @@ export function useResult({ transaction: answer, unanswered }: Sent): Result {
   }
 
   const [cents, name] = answer
-    ? [-answer.amountCents, answer.counterpartyName ?? answer.otherPotName ?? '']
+    ? [-answer.amountCents, answer.counterpartyName ?? answer.otherPotName ?? 'Pots']
     : [unanswered.amountCents, unanswered.recipient];
 
   return {

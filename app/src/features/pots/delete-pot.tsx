@@ -1,15 +1,16 @@
-import type { Pot } from '@pots/contract';
+import { isLinkedTo, type Pot } from '@pots/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { changePots, useIsOffline } from '../../api/overview.ts';
+import { changePots, useAccount, useIsOffline } from '../../api/overview.ts';
 import { useFormat } from '../../i18n/format.ts';
 import { useSession } from '../../session/use-session.ts';
 import { Button } from '../../ui/button.tsx';
 import { ErrorNotice, Notice } from '../../ui/notice.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
+import { LinkPicker } from '../cards/link-picker.tsx';
 
 /** Deletes a pot, or says what stands in the way and offers to mend that. */
 export function DeletePot({ pot }: { pot: Pot }): ReactNode {
@@ -37,10 +38,11 @@ export function DeletePot({ pot }: { pot: Pot }): ReactNode {
 }
 
 function NextStep({ pot, onLeave }: { pot: Pot; onLeave: () => void }): ReactNode {
-  const { t } = useTranslation(['pots', 'errors']);
+  const { t } = useTranslation(['pots', 'cards', 'errors']);
   const { money } = useFormat();
   const { api, queryClient } = useSession();
   const navigation = useNavigation();
+  const { card } = useAccount();
 
   const remove = useMutation({
     mutationFn: () => api.deletePot({ potId: pot.id }),
@@ -52,6 +54,17 @@ function NextStep({ pot, onLeave }: { pot: Pot; onLeave: () => void }): ReactNod
   function moveMoneyOut(): void {
     onLeave();
     navigation.navigate('Move', { fromPotId: pot.id });
+  }
+
+  if (card && isLinkedTo(card, pot.id)) {
+    return (
+      <>
+        <Notice icon="card" title={t('errors:pot_linked_to_card')} />
+        <LinkPicker card={card}>
+          {(open) => <Button label={t('cards:linkAnother')} onPress={open} />}
+        </LinkPicker>
+      </>
+    );
   }
 
   if (pot.balanceCents > 0) {

@@ -1,3 +1,4 @@
+import { isLinkedTo } from '@pots/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { Inline, Stack } from '../../ui/stack.tsx';
 import { Tappable } from '../../ui/tappable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { size, useColours } from '../../ui/theme.ts';
+import { CardPaysFrom, DebtNotice } from '../cards/home-rows.tsx';
 import { UnansweredNotices } from '../payments/unanswered-notices.tsx';
 import { HomeHeader } from './home-header.tsx';
 import { PotFace, potShape } from './pot-face.tsx';
@@ -28,6 +30,8 @@ export function HomeScreen(): ReactNode {
       <Stack style={styles.content}>
         {state !== 'open' && <Notice icon="lock" title={t(`errors:account_${state}`)} />}
         <UnansweredNotices />
+        <DebtNotice />
+        <CardPaysFrom />
 
         <Inline style={styles.potsTitle}>
           <Text role="heading" variant="heading">
@@ -49,7 +53,7 @@ export function HomeScreen(): ReactNode {
 
 function PotGrid(): ReactNode {
   const navigation = useNavigation();
-  const { pots } = useAccount();
+  const { pots, card } = useAccount();
   const { width, fontScale } = useWindowDimensions();
   const cell = [styles.cell, width / fontScale >= WIDTH_FOR_TWO_COLUMNS && styles.half];
 
@@ -62,7 +66,7 @@ function PotGrid(): ReactNode {
           onPress={() => navigation.navigate('Pot', { potId: pot.id })}
           style={cell}
         >
-          <PotFace pot={pot} />
+          <PotFace pot={pot} hasCard={isLinkedTo(card, pot.id)} />
         </Tappable>
       ))}
 

@@ -1,7 +1,7 @@
 import type { Pot } from '@pots/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sendOnce, type Sent } from '../../api/money-actions.ts';
+import { sendMove, type Sent } from '../../api/money-actions.ts';
 import { potOrMain, useAccount, useIsOffline } from '../../api/overview.ts';
 import { useFormat } from '../../i18n/format.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
@@ -48,10 +48,7 @@ function MoveForm({
   const [text, setText] = useState('');
 
   const { send, isBusy, refusal } = useSend(
-    (amountCents: number) =>
-      sendOnce(session, { amountCents, recipient: to.name }, (idempotencyKey) =>
-        session.api.move({ fromPotId: from.id, toPotId: to.id, amountCents, idempotencyKey }),
-      ),
+    (amountCents: number) => sendMove(session, { from, to, amountCents }),
     leave,
   );
 

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/format.ts';
 import { Amount } from '../../ui/amount.tsx';
 import { Gradient } from '../../ui/gradient.tsx';
+import { Icon } from '../../ui/icon.tsx';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { Inline, Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -20,13 +21,16 @@ export const potShape = {
 };
 
 /** A pot as a coloured tile. */
-export function PotFace({ pot }: { pot: Shown }): ReactNode {
+export function PotFace({ pot, hasCard }: { pot: Shown; hasCard?: boolean }): ReactNode {
   return (
     <Gradient name={pot.colour} style={[potShape, styles.spread]}>
       <Stack gap={2}>
-        <Text variant="strong" colour="white" numberOfLines={2}>
-          {pot.name}
-        </Text>
+        <Inline gap={4}>
+          <Text variant="strong" colour="white" numberOfLines={2} style={{ flex: 1 }}>
+            {pot.name}
+          </Text>
+          {hasCard && <Icon name="card" colour="white" size={18} />}
+        </Inline>
         <Amount cents={pot.balanceCents} size="small" colour="white" />
       </Stack>
       <TargetProgress pot={pot} />

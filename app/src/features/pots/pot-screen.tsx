@@ -1,13 +1,16 @@
-import type { Pot } from '@pots/contract';
+import { isLinkedTo, type Pot } from '@pots/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCardChange } from '../../api/card.ts';
 import { useAccount, useIsOffline } from '../../api/overview.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { Amount } from '../../ui/amount.tsx';
+import { Pill } from '../../ui/badge.tsx';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/message.tsx';
+import { ErrorNotice } from '../../ui/notice.tsx';
 import { Hero, Screen, TopBar } from '../../ui/screen.tsx';
 import { Inline, Stack } from '../../ui/stack.tsx';
 import { size } from '../../ui/theme.ts';
@@ -40,10 +43,14 @@ export function PotScreen({ route }: ScreenProps<'Pot'>): ReactNode {
 }
 
 function PotHeader({ pot }: { pot: Pot }): ReactNode {
-  const { t } = useTranslation('pots');
+  const { t } = useTranslation(['pots', 'cards']);
   const navigation = useNavigation();
   const action = { isCompact: true, isDisabled: useIsOffline() };
   const potId = pot.id;
+
+  const { card } = useAccount();
+  const hasCard = isLinkedTo(card, potId);
+  const link = useCardChange((api, cardId: string) => api.linkCard({ cardId, potId }));
 
   return (
     <Hero gradient={pot.colour}>
@@ -63,6 +70,7 @@ function PotHeader({ pot }: { pot: Pot }): ReactNode {
       <Stack gap={8} style={{ padding: size.margin, paddingTop: 0 }}>
         <Amount cents={pot.balanceCents} colour="white" testID="pot-balance" />
         <TargetProgress pot={pot} showsRest />
+        {hasCard && <Pill icon="card" label={t('cards:cardPaysFromHere')} />}
 
         <Inline wraps gap={8} style={{ marginTop: size.gap }}>
           <Button
@@ -78,7 +86,17 @@ function PotHeader({ pot }: { pot: Pot }): ReactNode {
             label={t('home.pay')}
             onPress={() => navigation.navigate('Transfer', { potId })}
           />
+          {card && card.state !== 'blocked' && !hasCard && (
+            <Button
+              {...action}
+              look="glass"
+              label={t('cards:link')}
+              onPress={() => link.mutate(card.id)}
+              isBusy={link.isPending}
+            />
+          )}
         </Inline>
+        <ErrorNotice error={link.error} />
       </Stack>
     </Hero>
   );

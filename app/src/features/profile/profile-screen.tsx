@@ -10,6 +10,7 @@ import { Row } from '../../ui/row.tsx';
 import { Screen, TabTitle } from '../../ui/screen.tsx';
 import { LogOutButton } from '../auth/log-out-button.tsx';
 import { countryName } from '../onboarding/country-field.tsx';
+import { AddressFact } from './address-fact.tsx';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
@@ -27,8 +28,7 @@ export function ProfileScreen(): ReactNode {
 function PersonalDetails({ customer, email }: { customer: Customer; email: string }): ReactNode {
   const { t } = useTranslation(['profile', 'onboarding']);
   const { date, language } = useFormat();
-  const { firstName, lastName, street, postcode, city, country } = customer;
-  const name = `${firstName} ${lastName}`;
+  const name = `${customer.firstName} ${customer.lastName}`;
 
   return (
     <>
@@ -40,10 +40,7 @@ function PersonalDetails({ customer, email }: { customer: Customer; email: strin
         <Card>
           <Fact name={t('onboarding:fields.birthDate')} value={date(customer.birthDate)} />
           <Fact name={t('onboarding:fields.phone')} value={formatPhone(customer.phone)} />
-          <Fact
-            name={t('address')}
-            value={`${street}, ${postcode} ${city}, ${countryName(country, language)}`}
-          />
+          <AddressFact customer={customer} />
           <Fact name={t('residency')} value={countryName(customer.residencyCountry, language)} />
           <Fact name={t('taxCountry')} value={countryName(customer.taxCountry, language)} />
         </Card>

@@ -9,7 +9,7 @@ import { Middle } from '../../ui/stack.tsx';
 
 /** Shows its children once the camera may be used. Until then it says why we ask, and what to do. */
 export function CameraPermission({ why, children }: PropsWithChildren<{ why: string }>): ReactNode {
-  const { t } = useTranslation('onboarding', { keyPrefix: 'camera' });
+  const { t } = useTranslation('camera');
   const { device } = useSession();
   const [permission, ask, check] = useCameraPermissions();
 

@@ -1,5 +1,5 @@
-import { dayOf, type Day, type Transaction } from '@pots/contract';
-import type { Spending } from './account.ts';
+import { dayOf, type Day } from '@pots/contract';
+import type { Spending } from '../account.ts';
 
 export function spendingWith(
   { spentDay, spentCents }: Spending,
@@ -16,9 +16,10 @@ export function spendingWith(
 
 export function spendingWithout(
   { spentDay, spentCents }: Spending,
-  payment: Transaction,
+  amountCents: number,
+  spentAt: string,
 ): Spending {
-  const wasCounted = dayOf(new Date(payment.createdAt)) === spentDay;
+  const wasCounted = dayOf(new Date(spentAt)) === spentDay;
 
-  return { spentDay, spentCents: wasCounted ? spentCents + payment.amountCents : spentCents };
+  return { spentDay, spentCents: wasCounted ? spentCents - amountCents : spentCents };
 }

@@ -1,0 +1,21 @@
+import type { Translation } from '../../i18n/translation.ts';
+
+export const en = {
+  askTitle: 'Allow the camera',
+  allow: 'Allow camera',
+  deniedTitle: 'Pots has no access to the camera',
+  deniedText: 'You can allow it in your phone’s settings.',
+  openSettings: 'Open settings',
+  broken: 'The camera is not working',
+  brokenText: 'Close other apps that use it, and try again.',
+} as const;
+
+export const nl: Translation<typeof en> = {
+  askTitle: 'Geef toegang tot de camera',
+  allow: 'Camera toestaan',
+  deniedTitle: 'Pots mag de camera niet gebruiken',
+  deniedText: 'Je kunt dit toestaan in de instellingen van je telefoon.',
+  openSettings: 'Open instellingen',
+  broken: 'De camera werkt niet',
+  brokenText: 'Sluit andere apps die hem gebruiken en probeer het opnieuw.',
+};

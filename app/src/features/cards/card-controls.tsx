@@ -1,0 +1,79 @@
+import type { Card as DebitCard } from '@pots/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCardChange } from '../../api/card.ts';
+import { potOrMain, useAccount, useIsOffline } from '../../api/overview.ts';
+import { Badge, Tile } from '../../ui/badge.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
+import { ErrorNotice } from '../../ui/notice.tsx';
+import { Row } from '../../ui/row.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { SwitchRow } from '../../ui/switch-row.tsx';
+import { Text } from '../../ui/text.tsx';
+import { LinkPicker } from './link-picker.tsx';
+
+export function CardControls({ card }: { card: DebitCard }): ReactNode {
+  const { t } = useTranslation('cards');
+  const isOffline = useIsOffline();
+  const pot = potOrMain(useAccount(), card.linkedPotId);
+  const [isReporting, setIsReporting] = useState(false);
+
+  const freeze = useCardChange((api, isFrozen: boolean) =>
+    api.freezeCard({ cardId: card.id, isFrozen }),
+  );
+
+  return (
+    <>
+      <ErrorNotice error={freeze.error} />
+
+      <Card>
+        <LinkPicker card={card}>
+          {(open) => (
+            <Row
+              leading={<Tile gradient={pot.colour} icon="pot" />}
+              title={t('linkedPot')}
+              subtitle={pot.name}
+              onPress={open}
+              isDisabled={isOffline}
+            />
+          )}
+        </LinkPicker>
+        {card.state !== 'ordered' && (
+          <SwitchRow
+            leading={<Badge icon="freeze" />}
+            title={t('freeze.title')}
+            subtitle={t('freeze.text')}
+            isOn={card.state === 'frozen'}
+            onChange={freeze.mutate}
+            isDisabled={isOffline || freeze.isPending}
+          />
+        )}
+        <Row
+          leading={<Badge icon="lost" />}
+          title={t('lost.title')}
+          subtitle={t('lost.text')}
+          onPress={() => setIsReporting(true)}
+          isDisabled={isOffline}
+        />
+      </Card>
+
+      {isReporting && <ReportLost cardId={card.id} onClose={() => setIsReporting(false)} />}
+    </>
+  );
+}
+
+function ReportLost({ cardId, onClose }: { cardId: string; onClose: () => void }): ReactNode {
+  const { t } = useTranslation('cards', { keyPrefix: 'lost' });
+  const block = useCardChange((api) => api.blockCard({ cardId }));
+
+  return (
+    <Sheet title={t('question')} onClose={onClose}>
+      <Text colour="muted" isCentred>
+        {t('explanation')}
+      </Text>
+      <ErrorNotice error={block.error} />
+      <Button look="danger" label={t('action')} onPress={block.mutate} isBusy={block.isPending} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,126 @@
+import { dayOf, isLinkedTo, type Decline, type Pot } from '@pots/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sendMove } from '../../api/money-actions.ts';
+import { potOrMain, useAccount, useIsOffline } from '../../api/overview.ts';
+import { useCardChange } from '../../api/card.ts';
+import { useFormat } from '../../i18n/format.ts';
+import { useSession } from '../../session/use-session.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { Button, type ButtonProps } from '../../ui/button.tsx';
+import { ErrorNotice } from '../../ui/notice.tsx';
+import { Row } from '../../ui/row.tsx';
+import { Stack } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
+import { size } from '../../ui/theme.ts';
+import { useToday } from '../../ui/use-now.ts';
+
+/** A declined payment with its cause. One of today also offers the tap that mends that cause. */
+export function DeclineRow({ decline }: { decline: Decline }): ReactNode {
+  const { t } = useTranslation('cards');
+  const { money } = useFormat();
+  const { id, merchantName, reason, potName, shortCents, amountCents, createdAt } = decline;
+
+  return (
+    <>
+      <Row
+        leading={<Badge initialsOf={merchantName ?? ''} />}
+        title={merchantName ?? ''}
+        subtitle={t(`declined.${reason}`, { pot: potName, amount: money(shortCents) })}
+        subtitleColour="danger"
+        trailing={
+          <Text colour="muted" style={{ textDecorationLine: 'line-through' }}>
+            {money(amountCents)}
+          </Text>
+        }
+      />
+      {useToday() <= dayOf(new Date(createdAt)) && <Remedy key={id} decline={decline} />}
+    </>
+  );
+}
+
+/** Nothing once the cause is gone. */
+function Remedy({
+  decline: { reason, potId, amountCents, shortCents },
+}: {
+  decline: Decline;
+}): ReactNode {
+  const { t } = useTranslation('cards');
+  const navigation = useNavigation();
+  const account = useAccount();
+  const { card, owedCents } = account;
+  const pot = potOrMain(account, potId);
+
+  const unfreeze = useCardChange((api, cardId: string) =>
+    api.freezeCard({ cardId, isFrozen: false }),
+  );
+
+  if (reason === 'card_frozen' && card?.state === 'frozen') {
+    return (
+      <RemedyButton
+        label={t('mend.unfreeze')}
+        onPress={() => unfreeze.mutate(card.id)}
+        isBusy={unfreeze.isPending}
+        error={unfreeze.error}
+      />
+    );
+  }
+  if (reason === 'card_not_activated' && card?.state === 'ordered') {
+    return (
+      <RemedyButton
+        label={t('activate.action')}
+        onPress={() => navigation.navigate('ActivateCard', { cardId: card.id })}
+      />
+    );
+  }
+  if (reason === 'amount_owed' && owedCents > 0) {
+    return <RemedyButton label={t('debt.repay')} onPress={() => navigation.navigate('Repay')} />;
+  }
+
+  const isStillAsShort = isLinkedTo(card, potId) && amountCents - pot.balanceCents === shortCents;
+
+  return (
+    reason === 'insufficient_funds' &&
+    isStillAsShort && <FillUp pot={pot} amountCents={shortCents} />
+  );
+}
+
+function FillUp({ pot, amountCents }: { pot: Pot; amountCents: number }): ReactNode {
+  const { t } = useTranslation(['cards', 'topups']);
+  const { money } = useFormat();
+  const navigation = useNavigation();
+  const session = useSession();
+  const source = useAccount().pots.find(
+    (other) => other !== pot && other.balanceCents >= amountCents,
+  );
+
+  const move = useMutation({
+    mutationFn: (from: Pot) => sendMove(session, { from, to: pot, amountCents }),
+    onSuccess: (sent) => sent.unanswered && navigation.navigate('PaymentResult', sent),
+  });
+
+  if (!source)
+    return (
+      <RemedyButton label={t('topups:addMoney')} onPress={() => navigation.navigate('AddMoney')} />
+    );
+
+  return (
+    <RemedyButton
+      label={t('mend.move', { amount: money(amountCents), pot: source.name })}
+      onPress={() => move.mutate(source)}
+      isBusy={move.isPending}
+      error={move.error}
+    />
+  );
+}
+
+function RemedyButton({ error, ...button }: ButtonProps & { error?: unknown }): ReactNode {
+  return (
+    <Stack style={{ paddingBottom: size.gap }}>
+      <ErrorNotice error={error} />
+      <Button look="soft" isCompact isDisabled={useIsOffline()} {...button} />
+    </Stack>
+  );
+}

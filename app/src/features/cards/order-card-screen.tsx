@@ -1,0 +1,49 @@
+import type { SigningKey } from '@pots/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as newKey } from 'uuid';
+import { useCardChange } from '../../api/card.ts';
+import { useProfile } from '../../api/profile.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { Card, Fact } from '../../ui/card.tsx';
+import { Loaded } from '../../ui/loaded.tsx';
+import { ErrorNotice } from '../../ui/notice.tsx';
+import { Intro, Screen, TopBar } from '../../ui/screen.tsx';
+import { ConfirmButton } from '../passcode/confirm-button.tsx';
+import { AddressFact } from '../profile/address-fact.tsx';
+
+export function OrderCardScreen({ navigation }: ScreenProps<'OrderCard'>): ReactNode {
+  const { t } = useTranslation('cards', { keyPrefix: 'order' });
+  const profile = useProfile();
+  const [idempotencyKey] = useState(() => newKey());
+  const order = useCardChange((api, key: SigningKey) => api.orderCard({ idempotencyKey }, key));
+
+  return (
+    <Screen
+      header={<TopBar exit="close" title={t('action')} />}
+      footer={
+        <>
+          <ErrorNotice error={order.error} />
+          <ConfirmButton
+            label={t('confirm')}
+            onConfirmed={(key) => order.mutate(key, { onSuccess: () => navigation.goBack() })}
+            isDisabled={!profile.data}
+            isBusy={order.isPending}
+          />
+        </>
+      }
+    >
+      <Intro title={t('title')} text={t('text')} />
+      <Loaded query={profile}>
+        {({ customer }) =>
+          customer && (
+            <Card>
+              <Fact name={t('name')} value={`${customer.firstName} ${customer.lastName}`} />
+              <AddressFact customer={customer} />
+            </Card>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

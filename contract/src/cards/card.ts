@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { cents, id, instant } from '../fields.ts';
+
+export const cardSchema = z.object({
+  id,
+  state: z.enum(['ordered', 'active', 'frozen', 'blocked']),
+  /** Null until the card is activated, or typing these digits would prove nothing. */
+  last4: z.string().nullable(),
+  linkedPotId: id,
+  orderedAt: instant,
+});
+export type Card = z.output<typeof cardSchema>;
+export type CardState = Card['state'];
+
+export function isLinkedTo(card: Card | null, potId: string): boolean {
+  return card?.linkedPotId === potId && card.state !== 'blocked';
+}
+
+/** A card payment that was turned down. It is no transaction: no money moved. */
+export const declineSchema = z.object({
+  id,
+  potId: id,
+  potName: z.string(),
+  merchantName: z.string().nullable(),
+  amountCents: cents,
+  reason: z.enum([
+    'card_not_activated',
+    'card_frozen',
+    'card_blocked',
+    'account_blocked',
+    'account_closed',
+    'insufficient_funds',
+    'amount_owed',
+    'daily_limit_exceeded',
+  ]),
+  /** How much more the pot should have held. */
+  shortCents: cents,
+  createdAt: instant,
+});
+export type Decline = z.output<typeof declineSchema>;
+export type DeclineReason = Decline['reason'];

@@ -1,0 +1,125 @@
+import { centsToDecimal, parseAmount, ruled } from '@pots/contract';
+import { field, type Html } from '@pots/server/admin/html.ts';
+import { html } from 'hono/html';
+import { z } from 'zod';
+import type { PostedCard, TerminalPayment } from '../stand-ins/card-network.ts';
+import { action, card, euros, list, live, type Panel } from './panel.ts';
+
+export const letterboxPanel: Panel = (http, { cardNetwork }) => {
+  const letters = live(http, '/letterbox', async () =>
+    list((await cardNetwork.cards()).map(letter), 'Order a card in the app, and it arrives here.'),
+  );
+
+  return async () =>
+    card('Letterbox', 'Posted cards, with their last four digits.', await letters());
+};
+
+function letter({ delivery: { name, street, postcode, city }, last4, state }: PostedCard): Html {
+  return html`<p class="grow">
+      <strong>${name}</strong>
+      <small>${street}, ${postcode} ${city} · ${state}</small>
+    </p>
+    <code class="good">${last4}</code>`;
+}
+
+const chargeSchema = z.object({
+  card: z.uuid('is missing: order one in the app first'),
+  merchantName: z.string(),
+  amount: ruled(parseAmount),
+  step: z.enum(['pay', 'reserve']),
+});
+
+const nextStepSchema = z.object({
+  paymentId: z.string(),
+  amount: ruled(parseAmount),
+  step: z.enum(['settle', 'reverse', 'refund']),
+});
+
+export const terminalPanel: Panel = (http, { cardNetwork }) => {
+  const chargeForm = action(http, '/terminal/charges', chargeSchema, async (charge) => {
+    const { amount: amountCents, merchantName, step } = charge;
+
+    const { approved, reason, authorisationId } = await cardNetwork.authorise(charge.card, {
+      amountCents,
+      merchantName,
+    });
+    if (approved && step === 'pay') await cardNetwork.settle(authorisationId, { amountCents });
+
+    return approved ? 'Approved.' : `Declined: ${reason?.replaceAll('_', ' ')}.`;
+  });
+
+  const nextStepForm = action(
+    http,
+    '/terminal/next-steps',
+    nextStepSchema,
+    ({ paymentId, amount, step }) => cardNetwork[step](paymentId, { amountCents: amount }),
+  );
+
+  const cardPicker = live(http, '/terminal/cards', async () => {
+    const options = (await cardNetwork.cards()).map(
+      ({ cardId, delivery, last4 }) =>
+        html`<option value="${cardId}">${delivery.name} · ${last4}</option>`,
+    );
+    return html`<label
+      >Card<select name="card">
+        ${options}
+      </select></label
+    >`;
+  });
+
+  const payments = live(http, '/terminal/payments', async () => {
+    const items = (await cardNetwork.payments()).map(
+      (payment) =>
+        html`<div class="grow stack">
+          ${summary(payment)} ${hasNextStep(payment) && nextStepForm(nextSteps(payment))}
+        </div>`,
+    );
+    return list(items, '');
+  });
+
+  return async () =>
+    card(
+      'Card terminal',
+      'Pay at once, as in a shop, or reserve first, as a hotel does.',
+      html`${chargeForm(
+        html`${await cardPicker()}
+          <div class="pair">
+            ${field({ label: 'Merchant', name: 'merchantName', value: 'Bakkerij Jansen' })}
+            ${field({ label: 'Amount', name: 'amount', value: '12.00' })}
+          </div>
+          <div class="row">
+            <button class="grow" name="step" value="pay">Pay</button>
+            <button class="grow quiet" name="step" value="reserve">Reserve</button>
+          </div>`,
+      )}
+      ${await payments()}`,
+    );
+};
+
+function summary({ amountCents, merchantName, state }: TerminalPayment): Html {
+  return html`<p>
+    <strong>${euros(amountCents)} at ${merchantName}</strong> <small>${state}</small>
+  </p>`;
+}
+
+function hasNextStep({ state }: TerminalPayment): boolean {
+  return state === 'reserved' || state === 'settled';
+}
+
+function nextSteps({ paymentId, amountCents, state }: TerminalPayment): Html {
+  return html`<div class="row">
+    <input type="hidden" name="paymentId" value="${paymentId}" />
+    <input
+      class="grow"
+      name="amount"
+      aria-label="Euros to ${state === 'reserved' ? 'settle' : 'refund'}"
+      value="${centsToDecimal(amountCents)}"
+    />
+    ${
+      state === 'reserved'
+        ? html`<button class="quiet" name="step" value="settle">Settle</button>
+            <button class="quiet" name="step" value="reverse">Reverse</button>`
+        : html`<button class="quiet" name="step" value="refund">Refund</button>`
+    }
+  </div>`;
+}

@@ -1,0 +1,152 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { SECOND_MS } from '@pots/server/clock.ts';
+import {
+  CARD_CALLBACK_PATH,
+  type CardMessage,
+  type CardOrder,
+  type CardProcessor,
+} from '@pots/server/providers/card-processor.ts';
+import type { Selectable } from 'kysely';
+import pTimeout from 'p-timeout';
+import { newestRows, type Outside, type OutsideTables } from './outside.ts';
+import { postCallback } from './post-callback.ts';
+
+export type PostedCard = Selectable<OutsideTables['postedCards']>;
+export type TerminalPayment = Selectable<OutsideTables['terminalPayments']>;
+
+export interface Authorisation {
+  authorisationId: string;
+  approved: boolean;
+  reason?: string;
+}
+
+export interface Charge {
+  amountCents: number;
+  merchantName?: string;
+  expiresAt?: string;
+}
+
+/** Stands in for the card processor, the post and every terminal. It keeps no PIN. */
+export class CardNetwork implements CardProcessor {
+  /** How long it waits for an authorisation before it declines and sends a reversal. */
+  patienceMs = 2 * SECOND_MS;
+
+  readonly #outside: Outside;
+
+  constructor(outside: Outside) {
+    this.#outside = outside;
+  }
+
+  issueCard(order: CardOrder): Promise<{ last4: string }> {
+    return this.#outside.db
+      .insertInto('postedCards')
+      .values({ ...order, last4: String(randomInt(1000, 10_000)), state: 'posted' })
+      .onConflict((conflict) => conflict.column('cardId').doUpdateSet({ cardId: order.cardId }))
+      .returning('last4')
+      .executeTakeFirstOrThrow();
+  }
+
+  activateCard({ cardId }: { cardId: string; pin: string }): Promise<void> {
+    return this.#setCardState(cardId, 'active');
+  }
+
+  blockCard(cardId: string): Promise<void> {
+    return this.#setCardState(cardId, 'blocked');
+  }
+
+  async authorise(
+    cardId: string,
+    { amountCents, merchantName = 'Bakkerij Jansen', expiresAt }: Charge,
+  ): Promise<Authorisation> {
+    const { accountId } = await this.card(cardId);
+    const payment = { accountId, cardId, paymentId: randomUUID(), amountCents, merchantName };
+
+    const { approved = false, reason } = await pTimeout(
+      this.tellPots({ type: 'authorisation', ...payment, expiresAt }),
+      {
+        milliseconds: this.patienceMs,
+        fallback: async () => {
+          await this.tellPots({ type: 'reversal', ...payment });
+          return { approved: false, reason: 'no answer in time' };
+        },
+      },
+    );
+
+    await this.#outside.db
+      .insertInto('terminalPayments')
+      .values({ ...payment, state: approved ? 'reserved' : 'declined' })
+      .execute();
+
+    return { authorisationId: payment.paymentId, approved, reason };
+  }
+
+  async settle(
+    paymentId: string,
+    { amountCents, isFinal = true }: { amountCents: number; isFinal?: boolean },
+  ): Promise<void> {
+    const payment = await this.#update(
+      paymentId,
+      isFinal ? { state: 'settled', amountCents } : { state: 'reserved' },
+    );
+
+    await this.tellPots({ type: 'settlement', ...payment, id: randomUUID(), amountCents, isFinal });
+  }
+
+  async reverse(paymentId: string): Promise<void> {
+    const payment = await this.#update(paymentId, { state: 'reversed' });
+
+    await this.tellPots({ type: 'reversal', ...payment });
+  }
+
+  async refund(paymentId: string, { amountCents }: { amountCents: number }): Promise<void> {
+    const payment = await this.#update(paymentId, { state: 'refunded' });
+
+    await this.tellPots({ type: 'refund', ...payment, id: randomUUID(), amountCents });
+  }
+
+  async tellPots(message: CardMessage): Promise<{ approved?: boolean; reason?: string }> {
+    const secret = this.#outside.settings.cardSecret;
+
+    return (await postCallback(
+      this.#outside,
+      { path: CARD_CALLBACK_PATH, secret },
+      message,
+    )) as object;
+  }
+
+  card(cardId: string): Promise<PostedCard> {
+    return this.#outside.db
+      .selectFrom('postedCards')
+      .selectAll()
+      .where('cardId', '=', cardId)
+      .executeTakeFirstOrThrow();
+  }
+
+  cards(): Promise<PostedCard[]> {
+    return newestRows(this.#outside, 'postedCards');
+  }
+
+  payments(): Promise<TerminalPayment[]> {
+    return newestRows(this.#outside, 'terminalPayments');
+  }
+
+  async #setCardState(cardId: string, state: PostedCard['state']): Promise<void> {
+    await this.#outside.db
+      .updateTable('postedCards')
+      .set({ state })
+      .where('cardId', '=', cardId)
+      .execute();
+  }
+
+  #update(
+    paymentId: string,
+    change: Partial<TerminalPayment>,
+  ): Promise<Omit<TerminalPayment, 'position' | 'state'>> {
+    return this.#outside.db
+      .updateTable('terminalPayments')
+      .set(change)
+      .where('paymentId', '=', paymentId)
+      .returning(['accountId', 'cardId', 'paymentId', 'amountCents', 'merchantName'])
+      .executeTakeFirstOrThrow();
+  }
+}

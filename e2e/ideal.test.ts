@@ -1,0 +1,115 @@
+import { paymentLink } from '@pots/dev-server/stand-ins/web-shop.ts';
+import { expect, test } from './support/fixtures.ts';
+import { holdUpToCamera, openLink } from './support/phone.ts';
+import { openSandbox } from './support/sandbox.ts';
+
+test.beforeEach(async ({ bank, anna }) => {
+  await bank.fillPots(anna, { Main: 10_00, Holiday: 50_00 });
+});
+
+test('a purchase in the web shop is paid from a chosen pot, and returns to the shop', async ({
+  page,
+  bank,
+  anna,
+}) => {
+  const { app, panel } = await openSandbox(page, bank);
+  await app.enterAs(anna);
+
+  await panel('Web shop').getByRole('button', { name: 'Order' }).click();
+  await panel('Web shop').getByRole('link', { name: 'Pay with iDEAL' }).click();
+  await expect(app.text('to Kampeerwinkel')).toBeVisible();
+  await expect(app.alert('Not enough money in this pot')).toBeVisible();
+  await app.choose('From Main', 'Holiday');
+  await app.tap('Pay €34.95');
+  await app.typeDigits();
+
+  await expect(app.checkout().getByRole('heading')).toHaveText('Thank you for your order');
+  await expect(panel('Web shop').getByText('Paid', { exact: true })).toBeVisible();
+  await app.tap('Close browser', 'Done');
+  await expect(app.pot('')).toHaveText(['Main€10.00', 'Holiday€15.05']);
+});
+
+test('the shop’s QR code is scanned, and cancelling tells the shop', async ({
+  page,
+  context,
+  bank,
+  anna,
+}) => {
+  await context.grantPermissions(['camera']);
+  await bank.shop.placeOrder({ amountCents: 5_00 });
+  const { app, panel } = await openSandbox(page, bank);
+  await app.enterAs(anna);
+  await holdUpToCamera(
+    page.frame('phone')!,
+    (await page.getByAltText('QR code').getAttribute('src'))!,
+  );
+
+  await app.openTab('Pay');
+  await app.row('Scan a QR code').click();
+  await app.tap('Cancel payment');
+
+  await expect(app.checkout().getByRole('heading')).toHaveText('Your order is not paid');
+  await expect(panel('Web shop').getByText('Cancelled')).toBeVisible();
+});
+
+test('a link waits for a log-in, and behind the lock with nothing shown', async ({
+  page,
+  app,
+  bank,
+  anna,
+}) => {
+  const link = paymentLink(await bank.shop.placeOrder({ amountCents: 5_00 }));
+
+  await openLink(page, `${link}?amount=0.01`);
+  await app.logIn(anna);
+  await app.setPasscode();
+  await expect(app.button('Pay €5.00')).toBeVisible();
+
+  await page.goto('about:blank');
+  await openLink(page, link);
+  await expect(app.heading('Enter your passcode')).toBeVisible();
+  await expect(page.getByText('Kampeerwinkel')).toHaveCount(0);
+  await app.typeDigits();
+  await expect(app.button('Pay €5.00')).toBeVisible();
+});
+
+test('a pasted link that cannot be paid says why', async ({ app, bank, anna }) => {
+  const linkOf = async (status: 'expired' | 'cancelled' | 'paid') =>
+    paymentLink(await bank.shop.placeOrder({ amountCents: 5_00, status }));
+  await app.enterAs(anna);
+  await app.openTab('Pay');
+
+  for (const [link, message] of [
+    ['https://shop.example', 'This is not an iDEAL payment link'],
+    ['pots://ideal/unknown', 'We cannot find this payment request'],
+    [await linkOf('expired'), 'This payment request has expired'],
+    [await linkOf('cancelled'), 'This payment request was cancelled'],
+    [await linkOf('paid'), 'This has already been paid'],
+  ] as const) {
+    await app.row('Scan a QR code').click();
+    await app.fill({ 'Or paste the payment link': link });
+    await app.tap('Continue');
+    await expect(app.text(message)).toBeVisible();
+    await app.tap('Close');
+  }
+});
+
+test('a payment is pending while the scheme is silent, and comes back when it refuses', async ({
+  page,
+  app,
+  bank,
+  anna,
+}) => {
+  await app.enterAs(anna);
+  bank.shop.mode = 'silent';
+
+  await openLink(page, paymentLink(await bank.shop.placeOrder({ amountCents: 5_00 })));
+  await app.tap('Pay €5.00');
+  await app.typeDigits();
+  await expect(app.heading('Payment pending')).toBeVisible();
+  await bank.finishDueWork();
+
+  bank.shop.mode = 'refuse';
+  await bank.advanceBy(60_000);
+  await expect(app.text('€5.00 is back in Main')).toBeVisible();
+});

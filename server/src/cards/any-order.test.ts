@@ -1,0 +1,75 @@
+import { test } from '@pots/dev-server/testing';
+import { expect } from 'vitest';
+
+const authorisation = { type: 'authorisation', amountCents: 20_00 } as const;
+const part = (amountCents: number) =>
+  ({ type: 'settlement', amountCents, isFinal: false }) as const;
+const lastPart = (amountCents: number) =>
+  ({ type: 'settlement', amountCents, isFinal: true }) as const;
+const refund = (amountCents: number) => ({ type: 'refund', amountCents }) as const;
+const reversal = { type: 'reversal' } as const;
+const expiry = { type: 'expiry' } as const;
+
+function everyOrder<Item>(items: Item[]): Item[][] {
+  if (items.length === 0) return [[]];
+
+  return items.flatMap((first, index) =>
+    everyOrder(items.toSpliced(index, 1)).map((rest) => [first, ...rest]),
+  );
+}
+
+test.for([
+  { life: 'settled lower', messages: [authorisation, lastPart(15_00)], costCents: 15_00 },
+  {
+    life: 'settled higher, then refunded',
+    messages: [authorisation, lastPart(24_00), refund(4_00)],
+    costCents: 20_00,
+  },
+  { life: 'reversed', messages: [authorisation, reversal], costCents: 0 },
+  {
+    life: 'settled after it expired',
+    messages: [authorisation, expiry, lastPart(20_00)],
+    costCents: 20_00,
+  },
+  {
+    life: 'settled in part, then reversed',
+    messages: [authorisation, part(8_00), reversal, expiry],
+    costCents: 8_00,
+  },
+  {
+    life: 'still partly reserved',
+    messages: [authorisation, part(8_00), part(3_00)],
+    costCents: 20_00,
+  },
+  {
+    life: 'settled in three parts, then refunded',
+    messages: [authorisation, part(8_00), part(15_00), lastPart(2_00), refund(6_00)],
+    costCents: 19_00,
+  },
+])(
+  'a payment that is $life costs the same in every order, with repeats',
+  async ({ messages, costCents }, { bank, anna }) => {
+    let expectedCents = 9000_00;
+    const pots = await bank.fillPots(anna, { Main: 70_00, Holiday: expectedCents });
+    const { id: cardId } = await anna.activeCard({ potId: pots.Holiday });
+    const { accountId } = await anna.overview();
+
+    for (const order of everyOrder<(typeof messages)[number]>(messages)) {
+      for (const pace of ['one by one', 'all at once']) {
+        const payment = { accountId, cardId, paymentId: crypto.randomUUID() };
+        const once = order.map((message) => ({ ...payment, ...message, id: crypto.randomUUID() }));
+        const twice = [...once, ...once.toReversed()];
+
+        if (pace === 'one by one')
+          for (const message of twice) await bank.cardNetwork.tellPots(message);
+        else await Promise.all(twice.map((message) => bank.cardNetwork.tellPots(message)));
+
+        expectedCents -= costCents;
+        expect(await anna.balances(), JSON.stringify(order)).toEqual({
+          Main: 70_00,
+          Holiday: expectedCents,
+        });
+      }
+    }
+  },
+);

@@ -1,0 +1,86 @@
+import { limits, salvageText, type RefusalCode } from '@pots/contract';
+import type { FastifyInstance } from 'fastify';
+import type { Bank } from '../bank.ts';
+import { after, DAY_MS } from '../clock.ts';
+import { listForOperators } from '../exceptions/exceptions.ts';
+import { checked } from '../http/problems.ts';
+import { acceptOnlySignedJson } from '../http/signed-callback.ts';
+import type { CardCommand, Payment } from '../ledger/commands.ts';
+import { oncePerEvent } from '../ledger/once.ts';
+import {
+  CARD_CALLBACK_PATH,
+  cardMessageSchema,
+  type CardMessage,
+} from '../providers/card-processor.ts';
+
+const HOLD_LIFETIME_MS = 7 * DAY_MS;
+// A card transaction without a counterparty reads as a repayment.
+const UNNAMED_MERCHANT = '?';
+
+export async function cardCallback(http: FastifyInstance, { bank }: { bank: Bank }): Promise<void> {
+  acceptOnlySignedJson(http, bank.settings.cardSecret, bank.clock);
+
+  http.post(CARD_CALLBACK_PATH, ({ body }) => answer(bank, checked(cardMessageSchema, body)));
+}
+
+async function answer(
+  bank: Bank,
+  message: CardMessage,
+): Promise<{ approved?: boolean; reason?: RefusalCode }> {
+  const { refusal } = await bank.ledger.submit(
+    message.accountId,
+    commandFor(message, bank.clock.now()),
+  );
+
+  if (message.type === 'authorisation') return { approved: !refusal, reason: refusal };
+
+  if (refusal && 'id' in message) {
+    const detail = `A ${message.type} of ${message.amountCents} cents names card ${message.cardId}.`;
+    await listForOperators(bank, { kind: 'unknown_card', reference: message.id, detail });
+  }
+
+  return {};
+}
+
+function commandFor(message: CardMessage, now: Date): CardCommand {
+  const { cardId } = message;
+
+  switch (message.type) {
+    case 'authorisation': {
+      const { paymentId, expiresAt } = message;
+      const dueAt = expiresAt ?? after(now, HOLD_LIFETIME_MS).toISOString();
+      const expiry = { task: 'expire-card-holds', dueAt } as const;
+
+      return { kind: 'authorise', cardId, paymentId, expiry, ...payment(message, paymentId) };
+    }
+
+    case 'settlement': {
+      const { paymentId, isFinal, id } = message;
+      return { kind: 'capture', cardId, paymentId, isFinal, ...payment(message, id) };
+    }
+
+    case 'reversal':
+      return { kind: 'void', cardId, paymentId: message.paymentId, reason: 'cancelled' };
+
+    case 'expiry':
+      return { kind: 'void', cardId, paymentId: message.paymentId, reason: 'expired' };
+
+    case 'refund': {
+      const paymentId = message.paymentId ?? undefined;
+      return { kind: 'refund', cardId, paymentId, ...payment(message, message.id) };
+    }
+  }
+}
+
+function payment(
+  { type, amountCents, merchantName }: Extract<CardMessage, { amountCents: number }>,
+  messageId: string,
+): Payment {
+  const counterpartyName = salvageText(merchantName ?? '', limits.nameLength) || UNNAMED_MERCHANT;
+
+  return {
+    once: oncePerEvent(`card ${type}`, messageId),
+    amountCents,
+    label: { type: 'card', counterpartyName },
+  };
+}

@@ -1,0 +1,59 @@
+import { Refusal, type Card } from '@pots/contract';
+import type { Selectable, Updateable } from 'kysely';
+import { fromKysely } from 'pg-boss';
+import type { Bank } from '../bank.ts';
+import type { Database } from '../db/database.ts';
+import type { Tables } from '../db/tables.ts';
+import { withAccountLock } from '../ledger/account-lock.ts';
+
+export type CardRow = Selectable<Tables['cards']>;
+type Change = Updateable<Tables['cards']>;
+
+export function toCard({ id, state, last4, linkedPotId, orderedAt, activatedAt }: CardRow): Card {
+  return {
+    id,
+    state,
+    last4: activatedAt && last4,
+    linkedPotId,
+    orderedAt: orderedAt.toISOString(),
+  };
+}
+
+export async function newestCard(db: Database, accountId: string): Promise<Card | null> {
+  const card = await db
+    .selectFrom('cards')
+    .selectAll()
+    .where('accountId', '=', accountId)
+    .orderBy('position', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+  return card ? toCard(card) : null;
+}
+
+/** Changes a card under the account's lock, so that it holds for the very next payment. */
+export function changeCard(
+  { db, clock, jobs }: Bank,
+  { accountId, cardId: id }: { accountId: string; cardId: string },
+  decide: (card: CardRow, transaction: Database) => Change | Promise<Change>,
+): Promise<CardRow> {
+  return withAccountLock(db, accountId, async (transaction) => {
+    const card = await transaction
+      .selectFrom('cards')
+      .selectAll()
+      .where((where) => where.and({ id, accountId }))
+      .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+
+    const change = await decide(card, transaction);
+
+    const becomesBlocked = change.state === 'blocked' && card.state !== 'blocked';
+    if (becomesBlocked) await jobs.wake('inform-card-processor', fromKysely(transaction));
+
+    return transaction
+      .updateTable('cards')
+      .set(becomesBlocked ? { ...change, dueAt: clock.now(), attempts: 0 } : change)
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
+}

@@ -1,0 +1,38 @@
+import type { Bank } from '../bank.ts';
+import { forEachDuePayment, type DuePayment } from '../payments/due-payments.ts';
+import { callProvider } from '../providers/call-provider.ts';
+import type { IdealScheme } from '../providers/ideal-scheme.ts';
+
+/** Tells the scheme of each debit. While it does not answer, the payment stays pending. */
+export async function confirmIdealPayments(bank: Bank): Promise<void> {
+  const { idealScheme } = bank.providers;
+  if (!idealScheme) return;
+
+  await forEachDuePayment(bank, 'confirm-ideal-payments', (payment) =>
+    confirm(bank, idealScheme, payment),
+  );
+}
+
+async function confirm(
+  { db, ledger }: Bank,
+  scheme: IdealScheme,
+  payment: DuePayment,
+): Promise<void> {
+  const { id: transactionId, accountId, requestId, amountCents, payerName, payerIban } = payment;
+  if (!requestId) throw new Error(`Payment ${transactionId} claims no request`);
+
+  const { accepted } = await callProvider((options) =>
+    scheme.confirmPayment(
+      { requestId, txId: transactionId, amountCents, payerName, payerIban },
+      options,
+    ),
+  );
+
+  if (accepted) {
+    await ledger.book(accountId, { kind: 'settle', transactionId, to: 'ideal' });
+    return;
+  }
+
+  await ledger.book(accountId, { kind: 'release', transactionId, reason: 'unspecified' });
+  await db.deleteFrom('claimedRequests').where('transactionId', '=', transactionId).execute();
+}

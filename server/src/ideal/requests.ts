@@ -1,0 +1,101 @@
+import { limits, Refusal, salvageText, type IdealRequest, type RefusalCode } from '@pots/contract';
+import type { Bank } from '../bank.ts';
+import type { Handler } from '../http/handler.ts';
+import { oncePerRequest } from '../ledger/once.ts';
+import { callProvider, type CallOptions } from '../providers/call-provider.ts';
+import type { IdealScheme } from '../providers/ideal-scheme.ts';
+
+const REFUSALS = {
+  paid: 'ideal_already_paid',
+  expired: 'ideal_expired',
+  cancelled: 'ideal_cancelled',
+} as const;
+
+export const getIdealRequest: Handler<'getIdealRequest'> = (bank, { requestId }) =>
+  unpaidRequest(bank, requestId);
+
+export const cancelIdealRequest: Handler<'cancelIdealRequest'> = async (bank, { requestId }) => {
+  await unpaidRequest(bank, requestId);
+  await askScheme(bank, (scheme, options) => scheme.cancelRequest(requestId, options));
+
+  return {};
+};
+
+export const payIdealRequest: Handler<'payIdealRequest'> = async (bank, input, { accountId }) => {
+  const { requestId, potId, amountCents, merchantName } = input;
+  const once = oncePerRequest('payIdealRequest', input);
+  const request = await lookUp(bank, requestId);
+
+  // Through the ledger, because a repeat of the payment that made it "paid" must still succeed.
+  if (typeof request === 'string') {
+    return bank.ledger.book(accountId, { kind: 'refuse', once, code: request });
+  }
+  if (request.amountCents !== amountCents || request.merchantName !== merchantName) {
+    return bank.ledger.book(accountId, { kind: 'refuse', once, code: 'ideal_changed' });
+  }
+
+  return bank.ledger.book(accountId, {
+    kind: 'hold',
+    once,
+    potId,
+    amountCents,
+    requestId,
+    label: {
+      type: 'ideal_payment',
+      counterpartyName: merchantName,
+      description: request.description,
+    },
+    task: 'confirm-ideal-payments',
+  });
+};
+
+/** The scheme may not have heard yet of a payment that we have already taken. */
+async function unpaidRequest(bank: Bank, requestId: string): Promise<IdealRequest> {
+  const request = await lookUp(bank, requestId);
+  if (typeof request === 'string') throw new Refusal(request);
+
+  const claim = await bank.db
+    .selectFrom('claimedRequests')
+    .select('requestId')
+    .where('requestId', '=', requestId)
+    .executeTakeFirst();
+  if (claim) throw new Refusal('ideal_already_paid');
+
+  return request;
+}
+
+/** The request if the scheme says that it is open, and otherwise why it cannot be paid. */
+async function lookUp(bank: Bank, requestId: string): Promise<IdealRequest | RefusalCode> {
+  const request = await askScheme(bank, (scheme, options) => scheme.getRequest(requestId, options));
+
+  if (!request) return 'ideal_unknown';
+  if (request.status !== 'open') return REFUSALS[request.status];
+
+  return {
+    merchantName: salvageText(request.merchantName, limits.nameLength),
+    amountCents: request.amountCents,
+    description: salvageText(request.description, limits.descriptionLength),
+    returnUrl: asWebAddress(request.returnUrl),
+  };
+}
+
+/** A merchant chooses this address, and any other kind could make the phone do anything. */
+function asWebAddress(address: string): string | null {
+  const url = URL.parse(address);
+
+  return url && ['https:', 'http:'].includes(url.protocol) ? url.href : null;
+}
+
+async function askScheme<Answer>(
+  { providers: { idealScheme }, log }: Bank,
+  call: (scheme: IdealScheme, options: CallOptions) => Promise<Answer>,
+): Promise<Answer> {
+  if (!idealScheme) throw new Refusal('ideal_unavailable');
+
+  try {
+    return await callProvider((options) => call(idealScheme, options));
+  } catch (err) {
+    log.warn({ err }, 'the iDEAL scheme did not answer');
+    throw new Refusal('ideal_unavailable');
+  }
+}

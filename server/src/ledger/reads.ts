@@ -1,0 +1,92 @@
+import type { ClientBase, QueryResultRow } from 'pg';
+import type { Account, CardPayment, LinkedCard, LivePot, Owned } from './account.ts';
+import type { KeyResult, Once } from './once.ts';
+import type { TransactionRow } from './transaction-row.ts';
+
+type Statement<Item, Row> = (client: ClientBase, items: Item[]) => Promise<Row[]>;
+
+/**
+ * A named prepared statement that handles a whole batch, which it gets as a JSON array in `$1`.
+ * It is sent at once, so statements that are started together share one round trip.
+ */
+function bulkStatement<Item, Row extends QueryResultRow = never>(
+  name: string,
+  text: string,
+): Statement<Item, Row> {
+  return async (client, items) => {
+    if (items.length === 0) return [];
+
+    const { rows } = await client.query<Row>({ name, text, values: [JSON.stringify(items)] });
+    return rows;
+  };
+}
+
+/** The SQL for a `$1` that holds ids. */
+const THE_IDS = 'any(array(select json_array_elements_text($1)::uuid))';
+
+type AccountRow = Omit<Account, 'pots' | 'transactions' | 'keyResults' | 'cards' | 'cardPayments'>;
+
+const LOCK_ACCOUNTS = `
+  select id, iban, state, spent_day as "spentDay", spent_cents as "spentCents",
+    owed_cents as "owedCents", owed_since as "owedSince"
+  from accounts
+  where id = ${THE_IDS}
+  for no key update`;
+
+export const lockAccounts = {
+  skip: bulkStatement<string, AccountRow>('lock-free-accounts', `${LOCK_ACCOUNTS} skip locked`),
+  wait: bulkStatement<string, AccountRow>('lock-accounts', LOCK_ACCOUNTS),
+};
+
+export const selectPots = bulkStatement<string, Owned<LivePot>>(
+  'select-pots',
+  `select id, account_id as "accountId", name, is_main as "isMain", balance_cents as "balanceCents"
+   from pots
+   where account_id = ${THE_IDS} and archived_at is null`,
+);
+
+export const selectKeyResults = bulkStatement<
+  Owned<Pick<Once, 'key' | 'origin'>>,
+  Owned<KeyResult>
+>(
+  'select-key-results',
+  `select wanted.*, request_hash as "requestHash", transaction_id as "transactionId",
+     refusal_code as "refusalCode"
+   from json_to_recordset($1) as wanted ("accountId" uuid, key uuid, origin key_origin)
+   join idempotency_keys as used
+     on (used.account_id, used.key, used.origin) = ("accountId", wanted.key, wanted.origin)`,
+);
+
+export const selectTransactions = bulkStatement<string, TransactionRow>(
+  'select-transactions',
+  `select id, position, account_id as "accountId", pot_id as "potId", pot_name as "potName",
+     amount_cents as "amountCents", type, state, counterparty_name as "counterpartyName",
+     counterparty_iban as "counterpartyIban", other_pot_id as "otherPotId",
+     other_pot_name as "otherPotName", description, failure_reason as "failureReason",
+     idempotency_key as "idempotencyKey", created_at as "createdAt", booked_at as "bookedAt",
+     owed_cents as "owedCents"
+   from named_transactions
+   where id = ${THE_IDS}`,
+);
+
+export const selectCards = bulkStatement<string, Owned<LinkedCard>>(
+  'select-cards',
+  `select id, account_id as "accountId", state, linked_pot_id as "linkedPotId"
+   from cards
+   where id = ${THE_IDS}`,
+);
+
+export const selectCardPayments = bulkStatement<Owned<{ paymentId?: string }>, Owned<CardPayment>>(
+  'select-card-payments',
+  `select wanted.*, pot_id as "potId", hold_id as "holdId",
+     settled_cents as "settledCents", is_closed as "isClosed"
+   from json_to_recordset($1) as wanted ("accountId" uuid, "paymentId" text)
+   join card_payments on (account_id, payment_id) = ("accountId", "paymentId")`,
+);
+
+export const selectClaimedRequests = bulkStatement<string, { id: string }>(
+  'select-claimed-requests',
+  `select request_id as id
+   from claimed_requests
+   where request_id = any(array(select json_array_elements_text($1)))`,
+);

@@ -1,0 +1,59 @@
+import type { Day, Decline, RefusalCode, Transaction } from '@pots/contract';
+import type { CardPayment, LivePot, Standing } from '../account.ts';
+import type { FollowUp, Label } from '../commands.ts';
+import type { Entry } from '../entry.ts';
+import type { Once } from '../once.ts';
+
+/** What the rules know beside the account. It is handed in, which keeps them pure. */
+export interface Context {
+  now: string;
+  today: Day;
+  newId: () => string;
+  /** Those payment requests of this batch that someone has already paid. */
+  claimedRequests: ReadonlySet<string>;
+}
+
+/** What must be written. With no part at all, the command had nothing left to do. */
+export interface Decision {
+  refusal?: RefusalCode;
+  /** As they stand afterwards. The first is the answer, and the other parts belong to it. */
+  transactions?: Transaction[];
+  entries?: Entry[];
+  standing?: Partial<Standing>;
+  followUp?: FollowUp;
+  claimedRequest?: string;
+  cardPayment?: CardPayment;
+  decline?: Decline;
+}
+
+export function bookedTransaction(
+  { now, newId }: Context,
+  { once, label }: { once: Once; label: Label },
+  pot: LivePot,
+  amountCents: number,
+): Transaction {
+  return {
+    id: newId(),
+    potId: pot.id,
+    potName: pot.name,
+    amountCents,
+    owedCents: 0,
+    type: label.type,
+    counterpartyName: label.counterpartyName ?? null,
+    counterpartyIban: label.counterpartyIban ?? null,
+    otherPotId: null,
+    otherPotName: null,
+    description: label.description ?? '',
+    state: 'booked',
+    failureReason: null,
+    idempotencyKey: once.key,
+    createdAt: now,
+    bookedAt: now,
+  };
+}
+
+export function withOtherPot(transaction: Transaction, pot: LivePot): Transaction {
+  if (pot.id === transaction.potId) return transaction;
+
+  return { ...transaction, otherPotId: pot.id, otherPotName: pot.name };
+}

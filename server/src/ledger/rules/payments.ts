@@ -1,0 +1,135 @@
+import { limits, type DeclineReason, type FailureReason, type Transaction } from '@pots/contract';
+import { potOrMain, type Account, type LivePot } from '../account.ts';
+import type { Hold, Payment, Release, Reverse, Settle } from '../commands.ts';
+import { entry, type BankBook } from '../entry.ts';
+import { spendingWith, spendingWithout } from './daily-limit.ts';
+import { bookedTransaction, withOtherPot, type Context, type Decision } from './decision.ts';
+
+type Booking = Decision & Required<Pick<Decision, 'entries'>> & { transactions: [Transaction] };
+
+export function hold(account: Account, command: Hold, context: Context): Decision {
+  const { amountCents, label, task, requestId } = command;
+  const pot = account.pots.get(command.potId);
+  const isTransfer = label.type === 'transfer_out';
+
+  if (!pot) return { refusal: 'not_found' };
+  if (label.counterpartyIban === account.iban) return { refusal: 'own_iban' };
+  if (isTransfer && amountCents > limits.transferCents)
+    return { refusal: 'transfer_limit_exceeded' };
+  if (requestId && context.claimedRequests.has(requestId)) return { refusal: 'ideal_already_paid' };
+
+  const refusal = obstacleToPaying(account, pot, amountCents, context);
+  if (refusal) return { refusal };
+
+  return {
+    ...reserve(account, pot, command, context),
+    followUp: { task, dueAt: context.now },
+    claimedRequest: requestId,
+  };
+}
+
+/** What stops a payment, whichever way it is made. */
+export function obstacleToPaying(
+  account: Account,
+  pot: LivePot,
+  amountCents: number,
+  { today }: Context,
+): DeclineReason | undefined {
+  const totalCents = account.pots
+    .values()
+    .reduce((total, { balanceCents }) => total + balanceCents, 0);
+  const { spentCents } = spendingWith(account, amountCents, today);
+
+  if (account.state !== 'open') return `account_${account.state}`;
+  if (amountCents > pot.balanceCents) return 'insufficient_funds';
+  if (totalCents - amountCents < account.owedCents) return 'amount_owed';
+  if (spentCents > limits.dailyPaymentsCents) return 'daily_limit_exceeded';
+
+  return undefined;
+}
+
+/** Takes a payment out of its pot, as pending. */
+export function reserve(
+  account: Account,
+  pot: LivePot,
+  payment: Payment,
+  context: Context,
+): Booking {
+  const transaction = bookedTransaction(context, payment, pot, -payment.amountCents);
+
+  return {
+    transactions: [{ ...transaction, state: 'pending', bookedAt: null }],
+    entries: [entry(payment.amountCents, { from: pot, to: 'in_flight' })],
+    standing: spendingWith(account, payment.amountCents, context.today),
+  };
+}
+
+/** News that comes too late to apply leaves the payment as it is. */
+export function concludePayment(
+  account: Account,
+  command: Settle | Release | Reverse,
+  context: Context,
+): Decision {
+  const payment = account.transactions.get(command.transactionId);
+  if (!payment) return { refusal: 'not_found' };
+
+  const canApply =
+    payment.state === 'pending' || (payment.state === 'booked' && command.kind === 'reverse');
+  if (!canApply) return { transactions: [payment] };
+
+  switch (command.kind) {
+    case 'settle':
+      return settle(payment, command.to, context);
+    case 'release':
+      return release(account, payment, command.reason);
+    case 'reverse':
+      return reverse(account, payment, command, context);
+  }
+}
+
+function settle(payment: Transaction, to: BankBook, { now }: Context): Booking {
+  return {
+    transactions: [{ ...payment, state: 'booked', bookedAt: now }],
+    entries: [entry(-payment.amountCents, { from: 'in_flight', to })],
+  };
+}
+
+export function release(
+  account: Account,
+  payment: Transaction,
+  failureReason: FailureReason,
+): Booking {
+  // Nothing has gone wrong when a shop lets go of a reservation.
+  const state = payment.type === 'card' ? 'reversed' : 'failed';
+
+  return giveBack(account, { ...payment, state, failureReason }, 'in_flight');
+}
+
+function reverse(
+  account: Account,
+  payment: Transaction,
+  { from, reason }: Reverse,
+  context: Context,
+): Booking {
+  // The news of a return can overtake the news that the payment arrived.
+  const arrival = payment.state === 'pending' ? settle(payment, from, context) : undefined;
+  const arrived = arrival?.transactions[0] ?? payment;
+
+  const reversal = giveBack(
+    account,
+    { ...arrived, state: 'reversed', failureReason: reason },
+    from,
+  );
+
+  return { ...reversal, entries: [...(arrival?.entries ?? []), ...reversal.entries] };
+}
+
+function giveBack(account: Account, payment: Transaction, from: BankBook): Booking {
+  const pot = potOrMain(account, payment.potId);
+
+  return {
+    transactions: [withOtherPot(payment, pot)],
+    entries: [entry(-payment.amountCents, { from, to: pot })],
+    standing: spendingWithout(account, -payment.amountCents, payment.createdAt),
+  };
+}

@@ -1,0 +1,53 @@
+import { limits } from '@pots/contract';
+import { sql } from 'kysely';
+import type { Bank } from '../bank.ts';
+import { attemptEach, takeDueRows } from '../jobs/due-work.ts';
+import type { TaskName } from '../jobs/jobs.ts';
+
+export interface DuePayment {
+  /** Its transaction's id. */
+  id: string;
+  accountId: string;
+  amountCents: number;
+  payerName: string;
+  payerIban: string;
+  payeeName: string | null;
+  payeeIban: string | null;
+  description: string;
+  /** The iDEAL request that it pays. */
+  requestId: string | null;
+}
+
+/** Handles the pending payments that are due for a task. Each comes back until it has ended. */
+export async function forEachDuePayment(
+  bank: Bank,
+  task: TaskName,
+  handle: (payment: DuePayment) => Promise<unknown>,
+): Promise<void> {
+  for await (const due of takeDueRows(bank, 'pendingPayments', sql`task = ${task}`)) {
+    const ids = due.map(({ id }) => id);
+
+    await attemptEach(bank, await loadPayments(bank, ids), handle);
+  }
+}
+
+function loadPayments({ db }: Bank, ids: string[]): Promise<DuePayment[]> {
+  return db
+    .selectFrom('transactions')
+    .innerJoin('accounts', 'accounts.id', 'transactions.accountId')
+    .innerJoin('customers', 'customers.id', 'customerId')
+    .leftJoin('claimedRequests', 'transactionId', 'transactions.id')
+    .select([
+      'transactions.id',
+      'transactions.accountId',
+      sql<number>`-amount_cents`.as('amountCents'),
+      sql<string>`left(first_name || ' ' || last_name, ${limits.nameLength})`.as('payerName'),
+      'iban as payerIban',
+      'counterpartyName as payeeName',
+      'counterpartyIban as payeeIban',
+      'description',
+      'requestId',
+    ])
+    .where('transactions.id', 'in', ids)
+    .execute();
+}
