@@ -19,3 +19,8 @@ export function dayOf(instant: Date): Day {
 
   return daySchema.parse(`${year}-${month}-${day}`);
 }
+
+/** A month goes by its first day. */
+export function monthOf(day: Day): Day {
+  return `${day.slice(0, 7)}-01` as Day;
+}

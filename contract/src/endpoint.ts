@@ -9,8 +9,8 @@ export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   access: Access;
-  /** The request needs a signature by the passcode's key or the biometric key. */
-  signed?: true;
+  /** The request needs a signature by the passcode's key or the biometric key; or by the first only. */
+  signed?: true | 'byPasscode';
   /** Fields named in the path travel there; the others in the query (GET, DELETE) or as JSON. */
   input: z.ZodType;
   /** The input field whose bytes are the body, in place of JSON. */

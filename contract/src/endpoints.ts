@@ -3,8 +3,12 @@ import { activityEndpoints } from './activity/endpoints.ts';
 import { authEndpoints } from './auth/endpoints.ts';
 import { cardEndpoints } from './cards/endpoints.ts';
 import { idealEndpoints } from './ideal/endpoints.ts';
+import { interestEndpoints } from './interest/endpoints.ts';
+import { notificationEndpoints } from './notifications/endpoints.ts';
 import { onboardingEndpoints } from './onboarding/endpoints.ts';
 import { potEndpoints } from './pots/endpoints.ts';
+import { profileEndpoints } from './profile/endpoints.ts';
+import { promotionEndpoints } from './promotions/endpoints.ts';
 import { topupEndpoints } from './topups/endpoints.ts';
 import { transferEndpoints } from './transfers/endpoints.ts';
 
@@ -18,6 +22,10 @@ export const endpoints = {
   ...cardEndpoints,
   ...idealEndpoints,
   ...activityEndpoints,
+  ...interestEndpoints,
+  ...profileEndpoints,
+  ...promotionEndpoints,
+  ...notificationEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

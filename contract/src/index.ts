@@ -1,4 +1,4 @@
-export { BANK_TIME_ZONE, dayOf, type Day } from './day.ts';
+export { BANK_TIME_ZONE, dayOf, daySchema, monthOf, type Day } from './day.ts';
 export { languages, ruled, type Language } from './fields.ts';
 export { limits } from './limits.ts';
 
@@ -16,6 +16,8 @@ export {
   parsePotName,
   potNameKey,
   salvageText,
+  searchKey,
+  tidy,
 } from './rules/text.ts';
 
 export { hasBody, type Endpoint } from './endpoint.ts';
@@ -60,14 +62,16 @@ export {
 } from './cards/card.ts';
 export type { IdealRequest } from './ideal/endpoints.ts';
 export { parseIdealLink } from './ideal/link.ts';
+export type { Interest, InterestMonth } from './interest/endpoints.ts';
+export { TERMS_VERSION } from './onboarding/endpoints.ts';
 export {
   photoKinds,
-  TERMS_VERSION,
   type Customer,
   type KycState,
   type PhotoKind,
   type Profile,
-} from './onboarding/endpoints.ts';
+} from './profile/profile.ts';
+export type { Promotion } from './promotions/endpoints.ts';
 export {
   potColours,
   type AccountState,

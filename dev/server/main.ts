@@ -1,8 +1,7 @@
 import { once } from 'node:events';
-import { systemClock } from '@pots/server/clock.ts';
 import { databaseBeside, devDatabaseUrl, nameOf } from './databases.ts';
 import { startExpo } from './launch/expo.ts';
-import { keptSecrets } from './launch/kept-secrets.ts';
+import { keptClock, keptSecrets } from './launch/kept-state.ts';
 import { requireDatabase, requireFreePort } from './launch/preconditions.ts';
 import { untilAnswering } from './loopback.ts';
 import { startWorld } from './world.ts';
@@ -21,7 +20,7 @@ await requireDatabase(outsideDatabaseUrl);
 const world = await startWorld({
   databaseUrl: devDatabaseUrl,
   outsideDatabaseUrl,
-  clock: systemClock,
+  clock: await keptClock(outsideDatabaseUrl),
   env: { ...(await keptSecrets(outsideDatabaseUrl)), LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn' },
   appReturnUrl: process.env.APP_RETURN_URL,
   ports,

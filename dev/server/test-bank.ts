@@ -80,7 +80,7 @@ export async function startTestBank({
   const world = await startWorld({
     databaseUrl: database.url,
     outsideDatabaseUrl: database.url,
-    clock: { now: () => now },
+    clock: { now: () => now, jumpTo: (instant) => bank.setClock(instant.toISOString()) },
     env: { ...randomSecrets(), LOG_LEVEL: process.env.LOG_LEVEL ?? 'error' },
     ports: { server: 0, sandbox: 0 },
     ...options,

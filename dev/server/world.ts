@@ -1,5 +1,4 @@
 import { createTokenVerifier } from '@pots/server/auth/access-tokens.ts';
-import type { Clock } from '@pots/server/clock.ts';
 import { createServer, type Server, type ServerParts } from '@pots/server/create-server.ts';
 import { migrate } from '@pots/server/db/migrate.ts';
 import { createLog } from '@pots/server/log.ts';
@@ -9,12 +8,13 @@ import { listenOnLoopback } from './loopback.ts';
 import { createSandbox } from './sandbox/sandbox.ts';
 import { openMailbox, type Mailbox } from './stand-ins/mailbox.ts';
 import { openOutsideDatabase } from './stand-ins/outside.ts';
+import type { SandboxClock } from './stand-ins/sandbox-clock.ts';
 import { asProviders, createStandIns, type StandIns } from './stand-ins/stand-ins.ts';
 
 export interface WorldOptions {
   databaseUrl: string;
   outsideDatabaseUrl: string;
-  clock: Clock;
+  clock: SandboxClock;
   /** The secrets, and any other setting of the server. */
   env: Record<string, string | undefined>;
   ports: { server: number; sandbox: number };
@@ -67,7 +67,7 @@ export async function startWorld(options: WorldOptions): Promise<World> {
   started.use(server);
 
   serverPort.serve(server.http);
-  sandboxPort.serve(await createSandbox({ ...standIns, mailbox, server, appUrl }));
+  sandboxPort.serve(await createSandbox({ ...standIns, mailbox, server, clock, appUrl }));
 
   const running = started.move();
 

@@ -8,7 +8,7 @@ import { handlers } from './handlers.ts';
 import { apiRoutes } from './http/api-routes.ts';
 import { createHttp } from './http/create-http.ts';
 import { taskNames } from './jobs/jobs.ts';
-import { tasks } from './tasks.ts';
+import { runTask } from './tasks.ts';
 import { topupWebhook } from './topups/webhook.ts';
 import { clearingCallback } from './transfers/clearing-callback.ts';
 
@@ -44,10 +44,10 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     bank,
     http,
 
-    startWorkers: () => bank.jobs.work((task) => tasks[task](bank)),
+    startWorkers: () => bank.jobs.work((task) => runTask(bank, task)),
 
     async finishDueWork() {
-      for (const task of taskNames) await tasks[task](bank);
+      for (const task of taskNames) await runTask(bank, task);
     },
 
     async [Symbol.asyncDispose]() {

@@ -1,7 +1,12 @@
 import { listTransactions } from './activity/pages.ts';
 import { resolveKey } from './activity/resolve-key.ts';
 import { getTransaction } from './activity/transactions.ts';
-import { setBiometricKey, setPasscodeKey } from './auth/keys.ts';
+import {
+  changePasscodeKey,
+  removeBiometricKey,
+  setBiometricKey,
+  setPasscodeKey,
+} from './auth/keys.ts';
 import { logOut, refresh } from './auth/phones.ts';
 import { confirmCode, logIn, register, resendCode } from './auth/sign-in.ts';
 import { activateCard } from './cards/activate-card.ts';
@@ -10,11 +15,15 @@ import { repay } from './cards/debts.ts';
 import { orderCard } from './cards/order-card.ts';
 import type { Handlers } from './http/handler.ts';
 import { cancelIdealRequest, getIdealRequest, payIdealRequest } from './ideal/requests.ts';
+import { interest, interestMonth } from './interest/breakdown.ts';
+import { forgetDevice, registerDevice } from './notifications/devices.ts';
 import { submitIdentity, uploadPhoto } from './onboarding/application.ts';
-import { profile } from './onboarding/profile.ts';
 import { createPot, deletePot, updatePot } from './pots/edit-pots.ts';
 import { move } from './pots/move.ts';
 import { overview } from './pots/overview.ts';
+import { changeContact, setLanguage } from './profile/changes.ts';
+import { profile } from './profile/profile.ts';
+import { promotions } from './promotions/promotions.ts';
 import { createTopup, getTopup } from './topups/topups.ts';
 import { transfer } from './transfers/transfer.ts';
 
@@ -27,9 +36,10 @@ export const handlers: Handlers = {
   refresh,
   logOut,
   setPasscodeKey,
+  changePasscodeKey,
   setBiometricKey,
+  removeBiometricKey,
 
-  profile,
   uploadPhoto,
   submitIdentity,
 
@@ -58,4 +68,14 @@ export const handlers: Handlers = {
   listTransactions,
   getTransaction,
   resolveKey,
+
+  interest,
+  interestMonth,
+
+  profile,
+  changeContact,
+  setLanguage,
+  promotions,
+  registerDevice,
+  forgetDevice,
 };

@@ -4,6 +4,8 @@ import { listOldDebts } from './cards/debts.ts';
 import { expireCardHolds } from './cards/expire-holds.ts';
 import { informCardProcessor } from './cards/inform-processor.ts';
 import { confirmIdealPayments } from './ideal/confirm-payments.ts';
+import { runInterest } from './interest/runs.ts';
+import { noteFailures, type Worker } from './jobs/failures.ts';
 import type { TaskName } from './jobs/jobs.ts';
 import { sendQueuedMail } from './mail/outbox.ts';
 import { recheckDueTopups } from './topups/check-topup.ts';
@@ -11,7 +13,7 @@ import { returnDueTransfers } from './transfers/returns.ts';
 import { deliverDueTransfers, sendDueTransfers } from './transfers/send-transfers.ts';
 
 /** The code behind each background task. */
-export const tasks: Record<TaskName, (bank: Bank) => Promise<void>> = {
+const tasks: Record<TaskName, (worker: Worker) => Promise<void>> = {
   'send-transfers': sendDueTransfers,
   'deliver-transfers': deliverDueTransfers,
   'return-transfers': returnDueTransfers,
@@ -20,6 +22,18 @@ export const tasks: Record<TaskName, (bank: Bank) => Promise<void>> = {
   'inform-card-processor': informCardProcessor,
   'expire-card-holds': expireCardHolds,
   'list-old-debts': listOldDebts,
+  'run-interest': runInterest,
   'send-mail': sendQueuedMail,
   'forget-expired-sign-ins': forgetExpiredSignIns,
 };
+
+export async function runTask(bank: Bank, task: TaskName): Promise<void> {
+  const worker = { ...bank, task };
+
+  try {
+    await tasks[task](worker);
+  } catch (error) {
+    await noteFailures(worker, [error]);
+    throw error;
+  }
+}

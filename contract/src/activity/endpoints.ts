@@ -39,16 +39,16 @@ export const activityEndpoints = {
     refusals: ['not_found'],
   },
   resolveKey: {
-    summary: 'Learn what came of a move or payment. An unused key is voided, so it can never pay.',
+    summary: 'Learn what came of a request. An unused key is voided, so it can never pay.',
     method: 'POST',
     path: '/idempotency-keys/:idempotencyKey/resolution',
     access: 'accountHolder',
     input: z.strictObject({ idempotencyKey: id }),
     output: z.discriminatedUnion('outcome', [
-      z.object({ outcome: z.literal('done'), transaction: transactionSchema }),
+      z.object({ outcome: z.literal('done'), transaction: transactionSchema.optional() }),
       z.object({ outcome: z.literal('refused'), code: refusalCodeSchema }),
       z.object({ outcome: z.literal('void') }),
     ]),
-    refusals: ['idempotency_key_reused'],
+    refusals: [],
   },
 } as const satisfies EndpointTable;

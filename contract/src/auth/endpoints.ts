@@ -13,6 +13,13 @@ const credentials = z.strictObject({
 });
 const challenge = z.strictObject({ challengeId: id });
 
+// With an idempotency key, so that sending an old change again cannot bring an old key back.
+const keyChange = {
+  input: z.strictObject({ publicKey, idempotencyKey: id }),
+  output: nothing,
+  refusals: ['idempotency_key_reused', 'idempotency_key_voided'],
+} as const;
+
 const tokensSchema = z.object({ accessToken: z.string(), refreshToken });
 export type Tokens = z.output<typeof tokensSchema>;
 
@@ -80,13 +87,28 @@ export const authEndpoints = {
     output: nothing,
     refusals: ['refresh_refused', 'passcode_already_set'],
   },
+  changePasscodeKey: {
+    summary: "Replace this phone's passcode key.",
+    method: 'PUT',
+    path: '/auth/keys/passcode',
+    access: 'accountHolder',
+    signed: 'byPasscode',
+    ...keyChange,
+  },
   setBiometricKey: {
     summary: 'Register the key that biometrics guard on this phone.',
     method: 'PUT',
     path: '/auth/keys/biometric',
     access: 'accountHolder',
-    signed: true,
-    input: z.strictObject({ publicKey }),
+    signed: 'byPasscode',
+    ...keyChange,
+  },
+  removeBiometricKey: {
+    summary: 'Stop accepting the biometric key of this phone.',
+    method: 'DELETE',
+    path: '/auth/keys/biometric',
+    access: 'accountHolder',
+    input: nothing,
     output: nothing,
     refusals: [],
   },

@@ -11,7 +11,7 @@ import {
 import { send, type Fields } from './send.ts';
 import { createAuthoriser, type Session } from './session.ts';
 
-type Arguments<Name extends EndpointName> = Endpoints[Name] extends { signed: true }
+type Arguments<Name extends EndpointName> = Endpoints[Name] extends { signed: unknown }
   ? [input: Input<Name>, key: SigningKey]
   : Record<never, never> extends Input<Name>
     ? [input?: Input<Name>]

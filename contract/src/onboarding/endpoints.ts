@@ -1,78 +1,27 @@
 import { z } from 'zod';
-import { daySchema } from '../day.ts';
 import type { EndpointTable } from '../endpoint.ts';
-import { id, instant, nothing, ruled, valueOrIssue } from '../fields.ts';
+import { ruled } from '../fields.ts';
+import { contactFields, readPostcode } from '../profile/contact.ts';
+import { photoKinds, profileSchema } from '../profile/profile.ts';
 import { parseBirthDate } from '../rules/birth-date.ts';
 import { parseCountry } from '../rules/countries.ts';
-import { parsePhone } from '../rules/phone.ts';
-import { parsePostcode } from '../rules/postcode.ts';
 import { parseName } from '../rules/text.ts';
 
 /** Change it together with the text of the terms in the app. */
 export const TERMS_VERSION = '2027-01';
 
-export const photoKinds = ['document', 'selfie'] as const;
-export type PhotoKind = (typeof photoKinds)[number];
-
-const customerSchema = z.object({
-  id,
-  firstName: z.string(),
-  lastName: z.string(),
-  birthDate: daySchema,
-  street: z.string(),
-  postcode: z.string(),
-  city: z.string(),
-  country: z.string(),
-  phone: z.string(),
-  residencyCountry: z.string(),
-  taxCountry: z.string(),
-  kycState: z.enum(['pending_review', 'approved', 'rejected']),
-  rejectionReason: z.string().nullable(),
-  canResubmit: z.boolean(),
-  createdAt: instant,
-});
-export type Customer = z.output<typeof customerSchema>;
-export type KycState = Customer['kycState'];
-
-const profileSchema = z.object({
-  authUid: id,
-  email: z.string(),
-  /** Null until the identity check has been submitted. */
-  customer: customerSchema.nullable(),
-  /** The photos that wait for the next submission. */
-  uploadedPhotos: z.array(z.enum(photoKinds)),
-});
-export type Profile = z.output<typeof profileSchema>;
-
-const submission = z
-  .strictObject({
+const submission = contactFields
+  .extend({
     firstName: ruled(parseName),
     lastName: ruled(parseName),
     birthDate: ruled(parseBirthDate),
-    street: ruled(parseName),
-    postcode: z.string(),
-    city: ruled(parseName),
-    country: ruled(parseCountry),
-    phone: ruled(parsePhone),
     residencyCountry: ruled(parseCountry),
     taxCountry: ruled(parseCountry),
     termsVersion: z.string(),
   })
-  .transform((details, context) => ({
-    ...details,
-    postcode: valueOrIssue(parsePostcode(details.postcode, details.country), context, ['postcode']),
-  }));
+  .transform(readPostcode);
 
 export const onboardingEndpoints = {
-  profile: {
-    summary: 'Who is signed in, and how far their identity check is.',
-    method: 'GET',
-    path: '/profile',
-    access: 'signedIn',
-    input: nothing,
-    output: profileSchema,
-    refusals: [],
-  },
   uploadPhoto: {
     summary: 'Keep a photo for the next submission, in place of an earlier one of its kind.',
     method: 'PUT',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { receiptSchema } from '../activity/transaction.ts';
 import { cardSchema } from '../cards/card.ts';
+import { daySchema } from '../day.ts';
 import type { EndpointTable } from '../endpoint.ts';
 import { amountCents, cents, id, instant, nothing, ruled } from '../fields.ts';
 import { parsePotName } from '../rules/text.ts';
@@ -35,7 +36,10 @@ const overviewSchema = z.object({
   state: z.enum(['open', 'blocked', 'closed']),
   /** Goes up whenever the account's transactions change. */
   revision: z.int(),
+  today: daySchema,
   totalCents: cents,
+  /** This month's interest so far, with the fraction of a cent that last month left. */
+  accruedMilliCents: z.int(),
   /** `annualPercent` is a decimal with three places, such as "0.250". */
   rate: z.object({ annualPercent: z.string(), capCents: cents }),
   pots: z.array(potSchema),

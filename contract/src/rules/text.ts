@@ -11,6 +11,11 @@ export function tidy(text: string): string {
   return text.replace(INVISIBLE_MARKS, '').replace(/\s+/gu, ' ').trim().normalize('NFC');
 }
 
+/** Without case and accents, for finding text. */
+export function searchKey(text: string): string {
+  return tidy(text).toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
+}
+
 /** Counts code points, as PostgreSQL does. */
 export function lengthOf(text: string): number {
   return Array.from(text).length;

@@ -1,9 +1,10 @@
 import { centsToDecimal, parseAmount, ruled } from '@pots/contract';
-import { field, type Html } from '@pots/server/admin/html.ts';
+import type { Html } from '@pots/server/admin/html.ts';
+import { euros, field } from '@pots/server/admin/parts.ts';
 import { html } from 'hono/html';
 import { z } from 'zod';
 import type { PostedCard, TerminalPayment } from '../stand-ins/card-network.ts';
-import { action, card, euros, list, live, type Panel } from './panel.ts';
+import { action, card, list, live, type Panel } from './panel.ts';
 
 export const letterboxPanel: Panel = (http, { cardNetwork }) => {
   const letters = live(http, '/letterbox', async () =>

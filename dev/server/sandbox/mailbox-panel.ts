@@ -1,4 +1,5 @@
-import { time, type Html } from '@pots/server/admin/html.ts';
+import type { Html } from '@pots/server/admin/html.ts';
+import { time } from '@pots/server/admin/parts.ts';
 import { html } from 'hono/html';
 import type { Mail } from '../stand-ins/mailbox.ts';
 import { card, list, live, type Panel } from './panel.ts';

@@ -1,9 +1,10 @@
 import { formatIban, parseAmount, parseIban, ruled } from '@pots/contract';
-import { field, type Html } from '@pots/server/admin/html.ts';
+import type { Html } from '@pots/server/admin/html.ts';
+import { euros, field } from '@pots/server/admin/parts.ts';
 import { html } from 'hono/html';
 import { z } from 'zod';
 import type { ReceivedTransfer, SentTransfer } from '../stand-ins/other-bank.ts';
-import { action, card, euros, list, live, modePicker, type Panel } from './panel.ts';
+import { action, card, list, live, modePicker, type Panel } from './panel.ts';
 
 const paymentSchema = z.object({
   IBAN: ruled(parseIban),

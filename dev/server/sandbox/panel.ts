@@ -1,17 +1,20 @@
 import { hash } from 'node:crypto';
-import { centsToDecimal, Refusal } from '@pots/contract';
-import { notice, sendHtml, type Html } from '@pots/server/admin/html.ts';
+import { Refusal } from '@pots/contract';
+import { sendHtml, type Html } from '@pots/server/admin/html.ts';
+import { notice } from '@pots/server/admin/parts.ts';
 import type { Server } from '@pots/server/create-server.ts';
 import { checked } from '@pots/server/http/problems.ts';
 import type { FastifyInstance } from 'fastify';
 import { html } from 'hono/html';
 import { z } from 'zod';
 import type { Mailbox } from '../stand-ins/mailbox.ts';
+import type { SandboxClock } from '../stand-ins/sandbox-clock.ts';
 import type { StandIns } from '../stand-ins/stand-ins.ts';
 
 export interface SandboxParts extends StandIns {
   server: Server;
   mailbox: Mailbox;
+  clock: SandboxClock;
   appUrl: string | undefined;
 }
 
@@ -112,8 +115,4 @@ export function list(items: Html[], whenEmpty: string): Html {
   return html`<ul class="list" tabindex="0">
     ${items.map((item) => html`<li>${item}</li>`)}
   </ul>`;
-}
-
-export function euros(cents: number): string {
-  return `€${centsToDecimal(cents)}`;
 }

@@ -49,11 +49,6 @@
   padding: 10px 0;
   border-top: 1px solid var(--line);
 }
-small {
-  display: block;
-  color: var(--muted);
-  font-size: 13px;
-}
 strong {
   font-weight: 600;
 }

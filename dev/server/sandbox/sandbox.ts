@@ -6,6 +6,7 @@ import { html } from 'hono/html';
 import { backOfficePanel } from './back-office-panel.ts';
 import { letterboxPanel, terminalPanel } from './card-panels.ts';
 import { checkoutPanel } from './checkout-panel.ts';
+import { clockPanel } from './clock-panel.ts';
 import { mailboxPanel } from './mailbox-panel.ts';
 import { sendMoneyPanel, transfersPanel } from './other-bank-panels.ts';
 import type { SandboxParts } from './panel.ts';
@@ -13,7 +14,7 @@ import { shopPanel } from './shop-panel.ts';
 
 const COLUMNS = [
   [mailboxPanel, backOfficePanel, sendMoneyPanel, transfersPanel, checkoutPanel],
-  [letterboxPanel, terminalPanel, shopPanel],
+  [clockPanel, letterboxPanel, terminalPanel, shopPanel],
 ];
 
 const SANDBOX_FILES = [

@@ -1,10 +1,11 @@
 import { parseAmount, ruled } from '@pots/contract';
-import { field, htmlDocument, sendHtml, type Html } from '@pots/server/admin/html.ts';
+import { htmlDocument, sendHtml, type Html } from '@pots/server/admin/html.ts';
+import { euros, field } from '@pots/server/admin/parts.ts';
 import { html } from 'hono/html';
 import { toDataURL } from 'qrcode';
 import { z } from 'zod';
 import { paymentLink, type Order } from '../stand-ins/web-shop.ts';
-import { action, card, euros, live, modePicker, type Panel } from './panel.ts';
+import { action, card, live, modePicker, type Panel } from './panel.ts';
 
 const orderSchema = z.object({ description: z.string(), price: ruled(parseAmount) });
 

@@ -10,7 +10,7 @@ import {
   type Topup,
   type Transaction,
 } from '@pots/contract';
-import { informCardProcessor } from '@pots/server/cards/inform-processor.ts';
+import { runTask } from '@pots/server/tasks.ts';
 import type { Order } from '../stand-ins/web-shop.ts';
 import type { World } from '../world.ts';
 import { sampleDetails, samplePicture } from './samples.ts';
@@ -118,7 +118,7 @@ export class TestCustomer implements Credentials {
       .where('last4', 'is not', null);
 
     // More than once only where a worker has taken the order first.
-    while (!(await issued.executeTakeFirst())) await informCardProcessor(bank);
+    while (!(await issued.executeTakeFirst())) await runTask(bank, 'inform-card-processor');
 
     return { cardId: id, last4: (await this.#world.cardNetwork.card(id)).last4 };
   }

@@ -76,10 +76,24 @@ export class TestOperator {
   }
 
   async approve(customer: { email: string }): Promise<Visit> {
-    return this.submit(await this.caseOf(customer), { decision: 'approved' });
+    return this.submit(await this.caseOf(customer), { verdict: 'approve' });
   }
 
-  async reject(customer: { email: string }, rejectionReason: string): Promise<Visit> {
-    return this.submit(await this.caseOf(customer), { decision: 'rejected', rejectionReason });
+  async reject(customer: { email: string }, ownWords: string): Promise<Visit> {
+    return this.submit(await this.caseOf(customer), { verdict: 'other', ownWords });
+  }
+
+  scheduleRate(annualPercent: string, validFrom: string): Promise<Visit> {
+    return this.submit('/admin/rates', { annualPercent, validFrom }, '/admin/rates/schedule');
+  }
+
+  /** Times are in Amsterdam, as "2027-01-31T09:00". Returns the promotion's page. */
+  async publishPromotion(
+    content: Record<'title' | 'body' | 'startsAt' | 'endsAt', string>,
+  ): Promise<string> {
+    const { path } = await this.submit('/admin/promotions/new', content);
+    await this.submit(path, {}, `${path}/published`);
+
+    return path;
   }
 }

@@ -23,7 +23,7 @@ type DeclineRow = Tables['cardDeclines'] & { potName: string };
 export const listTransactions: Handler<'listTransactions'> = ({ db }, input, { accountId }) =>
   readActivity(db, accountId, input);
 
-async function readActivity(
+export async function readActivity(
   db: Database,
   accountId: string,
   { potId, type, cursor, limit }: CheckedInput<'listTransactions'>,

@@ -1,4 +1,3 @@
-import { Refusal } from '@pots/contract';
 import type { Handler } from '../http/handler.ts';
 import { withAccountLock } from '../ledger/account-lock.ts';
 import { claimKey } from '../ledger/claim-key.ts';
@@ -24,8 +23,7 @@ export const resolveKey: Handler<'resolveKey'> = async (
 
   if (requestHash === null) return { outcome: 'void' };
   if (refusalCode) return { outcome: 'refused', code: refusalCode };
-  // The key of a top-up, which has no transaction of its own.
-  if (!transactionId) throw new Refusal('idempotency_key_reused');
+  if (!transactionId) return { outcome: 'done' };
 
   return { outcome: 'done', transaction: await findTransaction(db, accountId, transactionId) };
 };

@@ -84,13 +84,13 @@ test('a form without its CSRF token, or a rejection without a reason, changes no
   await anna.submitIdentity();
 
   const forged = await operator.submit(await operator.caseOf(anna), {
-    decision: 'approved',
+    verdict: 'approve',
     _csrf: '',
   });
   const unexplained = await operator.reject(anna, ' ');
 
   expect(forged.status).toBe(403);
-  expect(unexplained.html).toContain('Reason must not be empty.');
+  expect(unexplained.html).toContain('Your own reason must not be empty.');
   expect((await anna.api.profile()).customer?.kycState).toBe('pending_review');
 });
 

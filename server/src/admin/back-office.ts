@@ -7,10 +7,29 @@ import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from
 import { html } from 'hono/html';
 import type { Bank } from '../bank.ts';
 import { assets } from './assets.ts';
-import { identityRoutes } from './identity-routes.ts';
 import { sendPage } from './page.ts';
+import { routesOn } from './section.ts';
+import { auditLogSection } from './sections/audit-log.ts';
+import { booksSection } from './sections/books.ts';
+import { customersSection } from './sections/customers.ts';
+import { exceptionsSection } from './sections/exceptions.ts';
+import { identitySection } from './sections/identity.ts';
+import { operatorsSection } from './sections/operators.ts';
+import { promotionsSection } from './sections/promotions.ts';
+import { ratesSection } from './sections/rates.ts';
 import { cookieOptions, requireOperator, sessionToken } from './session.ts';
 import { signInRoutes } from './sign-in-routes.ts';
+
+const SECTIONS = [
+  identitySection,
+  customersSection,
+  exceptionsSection,
+  ratesSection,
+  promotionsSection,
+  booksSection,
+  operatorsSection,
+  auditLogSection,
+];
 
 // No script at all, and nothing from elsewhere.
 const CONTENT_SECURITY_POLICY = {
@@ -41,7 +60,7 @@ export async function backOffice(http: FastifyInstance, { bank }: { bank: Bank }
     signedIn.addHook('onRequest', (request, reply) => requireOperator(bank, request, reply));
 
     signedIn.get('/', (_request, reply) => reply.redirect('/admin/identity'));
-    await signedIn.register(identityRoutes, { bank });
+    for (const section of SECTIONS) section(routesOn(signedIn, bank));
   });
 }
 

@@ -20,16 +20,20 @@ export function emptyForm(reply: FastifyReply): Form {
   return { csrf: csrfField(reply), of: (name) => ({ name }) };
 }
 
-/** Acts on a posted form and redirects; or shows it again, with its faults and what was typed. */
+/**
+ * Acts on a posted form, and goes on to the address or the page that `act` returns. A form that is
+ * refused is shown again, with its faults and what was typed.
+ */
 export async function submitForm<Schema extends z.ZodType>(
   reply: FastifyReply,
-  { schema, page }: { schema: Schema; page: (form: Form) => Page },
-  actAndNameNextPage: (values: z.output<Schema>) => Promise<string>,
+  { schema, page }: { schema: Schema; page: (form: Form) => Page | Promise<Page> },
+  act: (values: z.output<Schema>) => Promise<string | Page>,
 ): Promise<FastifyReply> {
   const typed = typedText.parse(reply.request.body);
 
   try {
-    return await reply.redirect(await actAndNameNextPage(checked(schema, typed)), 303);
+    const next = await act(checked(schema, typed));
+    return await (typeof next === 'string' ? reply.redirect(next, 303) : sendPage(reply, next));
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
 
@@ -43,6 +47,6 @@ export async function submitForm<Schema extends z.ZodType>(
       }),
     };
 
-    return sendPage(reply.status(422), page(form));
+    return sendPage(reply.status(422), await page(form));
   }
 }

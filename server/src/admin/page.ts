@@ -4,6 +4,17 @@ import type { Operator } from '../operators/sessions.ts';
 import { htmlDocument, sendHtml, type Html } from './html.ts';
 import { sessionToken } from './session.ts';
 
+const MENU = {
+  '/admin/identity': 'Identity',
+  '/admin/customers': 'Customers',
+  '/admin/exceptions': 'Exceptions',
+  '/admin/rates': 'Rate',
+  '/admin/promotions': 'Promotions',
+  '/admin/books': 'Books',
+  '/admin/operators': 'Operators',
+  '/admin/audit-log': 'Audit log',
+};
+
 export interface Page {
   title: string;
   body: Html;
@@ -32,7 +43,14 @@ export function csrfField(reply: FastifyReply): Html {
 }
 
 function operatorMenu(reply: FastifyReply, { name }: Operator): Html {
-  return html`<nav aria-label="Sections"><a href="/admin/identity">Identity checks</a></nav>
+  const links = Object.entries(MENU).map(
+    ([path, label]) =>
+      html`<a href="${path}" aria-current="${String(reply.request.url.startsWith(path))}"
+        >${label}</a
+      >`,
+  );
+
+  return html`<nav aria-label="Sections">${links}</nav>
     <form class="row" method="post" action="/admin/sign-out">
       ${csrfField(reply)} <span>${name}</span>
       <button class="on-header">Sign out</button>

@@ -46,6 +46,14 @@ h2 {
   font-size: 18px;
   font-weight: 600;
 }
+main > h2 {
+  margin-top: 16px;
+}
+small {
+  display: block;
+  color: var(--muted);
+  font-size: 13px;
+}
 a {
   color: var(--accent);
   font-weight: 600;
@@ -53,7 +61,7 @@ a {
 img {
   display: block;
   width: 100%;
-  max-height: 420px;
+  max-height: 340px;
   border-radius: 12px;
   background: var(--canvas);
   object-fit: contain;
@@ -67,7 +75,7 @@ img {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 12px 32px;
+  gap: 12px 24px;
   min-height: 72px;
   padding: 12px 20px;
   background: linear-gradient(120deg, #093b30, #116b52);
@@ -84,7 +92,14 @@ img {
   display: flex;
   flex: 1;
   flex-wrap: wrap;
-  gap: 8px 24px;
+  gap: 0 18px;
+}
+.bar nav a {
+  padding-block: 6px;
+  border-bottom: 2px solid transparent;
+}
+.bar nav [aria-current='true'] {
+  border-color: #d4f56e;
 }
 .brand {
   font-size: 22px;
@@ -115,6 +130,21 @@ img {
   grid-template-columns: repeat(auto-fit, minmax(min(280px, 100%), 1fr));
   gap: 12px;
 }
+.form-row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-start;
+  gap: 12px;
+}
+.form-row .field {
+  flex: 1 1 200px;
+}
+.form-row button {
+  margin-top: 25px;
+}
+form:not(:has([value='other']:checked)) .if-other {
+  display: none;
+}
 .grow {
   flex: 1;
 }
@@ -131,7 +161,7 @@ img {
   gap: 16px;
 }
 .empty {
-  padding: 64px 20px;
+  padding: 40px 20px;
   color: var(--muted);
   text-align: center;
 }
@@ -157,6 +187,20 @@ img {
   vertical-align: middle;
   white-space: nowrap;
 }
+.neutral {
+  background: var(--line);
+  color: var(--text);
+}
+.promotion {
+  max-width: 350px;
+  padding: 16px;
+  border-radius: 20px;
+  background: linear-gradient(150deg, #7a3fc4, #55289a);
+  color: #ffffff;
+}
+.promotion p {
+  white-space: pre-line;
+}
 .good {
   background: var(--accent-ground);
   color: var(--accent);
@@ -174,7 +218,8 @@ label {
   font-weight: 600;
 }
 input,
-select {
+select,
+textarea {
   width: 100%;
   min-height: 48px;
   padding: 0 14px;
@@ -187,7 +232,11 @@ select {
     system-ui,
     sans-serif;
 }
-input[aria-invalid='true'] {
+textarea {
+  padding-block: 12px;
+  resize: vertical;
+}
+[aria-invalid='true'] {
   border-color: var(--danger);
 }
 
@@ -224,9 +273,13 @@ button.on-header {
   color: #ffffff;
 }
 
-table.card {
-  width: 100%;
+.scrolls {
   padding-block: 8px;
+  overflow-x: auto;
+}
+table {
+  width: 100%;
+  overflow-wrap: normal;
   border-spacing: 0;
   font-variant-numeric: tabular-nums;
 }

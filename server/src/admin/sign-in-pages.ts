@@ -1,6 +1,7 @@
 import { html } from 'hono/html';
 import type { Form } from './forms.ts';
-import { field, notice, type Html } from './html.ts';
+import type { Html } from './html.ts';
+import { field, notice } from './parts.ts';
 import type { Page } from './page.ts';
 
 export function signInPage(form: Form): Page {

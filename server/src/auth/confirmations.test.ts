@@ -91,7 +91,7 @@ test('a phone’s first key takes that phone’s refresh token, and cannot be re
 
 test('a biometric key pays only once the passcode has vouched for it', async ({ anna, main }) => {
   const biometricKey = randomSecret();
-  const publicKey = publicKeyOf(biometricKey);
+  const change = { publicKey: publicKeyOf(biometricKey), idempotencyKey: crypto.randomUUID() };
   const transfer = {
     ...landlord,
     potId: main.id,
@@ -99,9 +99,9 @@ test('a biometric key pays only once the passcode has vouched for it', async ({ 
     idempotencyKey: crypto.randomUUID(),
   };
 
-  expect(await ending(anna.api.setBiometricKey({ publicKey }, biometricKey))).toBe('bad_signature');
+  expect(await ending(anna.api.setBiometricKey(change, biometricKey))).toBe('bad_signature');
   expect(await ending(anna.api.transfer(transfer, biometricKey))).toBe('bad_signature');
 
-  await anna.api.setBiometricKey({ publicKey }, anna.phone.key());
+  await anna.api.setBiometricKey(change, anna.phone.key());
   expect(await ending(anna.api.transfer(transfer, biometricKey))).toBe('ok');
 });

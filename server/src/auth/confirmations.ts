@@ -1,10 +1,17 @@
 import { verify } from 'node:crypto';
 import { promisify } from 'node:util';
-import { canonicalRequest, limits, Refusal, type EndpointName } from '@pots/contract';
+import {
+  canonicalRequest,
+  endpoints,
+  limits,
+  Refusal,
+  type Endpoint,
+  type EndpointName,
+} from '@pots/contract';
 import AsyncLock from 'async-lock';
-import { sql } from 'kysely';
 import type { Bank } from '../bank.ts';
 import type { Caller } from './callers.ts';
+import { revokePhone } from './phones.ts';
 
 // The callback form runs off the main thread.
 const verifyInThreadPool = promisify(verify);
@@ -29,7 +36,10 @@ export function confirmedCaller(
     const caller = await loadCaller();
     if (!signature) throw new Refusal('bad_signature');
 
-    if (!(await isSignedBy(caller, canonicalRequest(name, input), signature))) {
+    const { signed }: Endpoint = endpoints[name];
+    const keys = [caller.passcodeKey, signed === 'byPasscode' ? null : caller.biometricKey];
+
+    if (!(await isSignedBy(keys, canonicalRequest(name, input), signature))) {
       await countBadSignature(bank, caller);
       throw new Refusal('bad_signature');
     }
@@ -62,11 +72,15 @@ async function forgiveBadSignatures(
     .execute();
 }
 
-async function isSignedBy(caller: Caller, request: string, signature: string): Promise<boolean> {
+async function isSignedBy(
+  publicKeys: (string | null)[],
+  request: string,
+  signature: string,
+): Promise<boolean> {
   const message = Buffer.from(request);
   const signatureBytes = Buffer.from(signature, 'hex');
 
-  for (const publicKey of [caller.passcodeKey, caller.biometricKey]) {
+  for (const publicKey of publicKeys) {
     if (!publicKey) continue;
 
     const x = Buffer.from(publicKey, 'hex').toString('base64url');
@@ -77,16 +91,13 @@ async function isSignedBy(caller: Caller, request: string, signature: string): P
   return false;
 }
 
-async function countBadSignature({ db, clock }: Bank, { phoneId }: Caller): Promise<void> {
-  const isLastTry = sql`bad_signatures + 1 >= ${limits.passcodeTries}`;
-
-  await db
+async function countBadSignature(bank: Bank, { phoneId }: Caller): Promise<void> {
+  const { badSignatures } = await bank.db
     .updateTable('phones')
-    .set((column) => ({
-      badSignatures: column('badSignatures', '+', 1),
-      revokedAt: sql`case when ${isLastTry} then ${clock.now()}::timestamptz end`,
-    }))
+    .set((column) => ({ badSignatures: column('badSignatures', '+', 1) }))
     .where('id', '=', phoneId)
-    .where('revokedAt', 'is', null)
-    .execute();
+    .returning('badSignatures')
+    .executeTakeFirstOrThrow();
+
+  if (badSignatures >= limits.passcodeTries) await revokePhone(bank, phoneId);
 }

@@ -65,18 +65,26 @@ export async function withPhoneOf<Result extends object>(
   throw new Refusal('refresh_refused');
 }
 
-async function revokePhoneOf({ db, clock }: Bank, refreshToken: string): Promise<void> {
-  const phoneId = db
+export function revokePhone({ db, clock }: Bank, phoneId: string): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable('phones')
+      .set({ revokedAt: clock.now() })
+      .where('id', '=', phoneId)
+      .where('revokedAt', 'is', null)
+      .execute();
+    await transaction.deleteFrom('deviceTokens').where('phoneId', '=', phoneId).execute();
+  });
+}
+
+async function revokePhoneOf(bank: Bank, refreshToken: string): Promise<void> {
+  const token = await bank.db
     .selectFrom('refreshTokens')
     .select('phoneId')
-    .where('hash', '=', hashToken(refreshToken));
+    .where('hash', '=', hashToken(refreshToken))
+    .executeTakeFirst();
 
-  await db
-    .updateTable('phones')
-    .set({ revokedAt: clock.now() })
-    .where('id', '=', phoneId)
-    .where('revokedAt', 'is', null)
-    .execute();
+  if (token) await revokePhone(bank, token.phoneId);
 }
 
 async function issueTokens(

@@ -1,16 +1,17 @@
 import type { Bank } from '../bank.ts';
 import { attemptEach, takeDueRows } from '../jobs/due-work.ts';
+import type { Worker } from '../jobs/failures.ts';
 import { callProvider } from '../providers/call-provider.ts';
 import type { CardProcessor } from '../providers/card-processor.ts';
 import type { CardRow } from './cards.ts';
 
 /** Has ordered cards made and posted, and blocked ones blocked at the processor too. */
-export async function informCardProcessor(bank: Bank): Promise<void> {
-  const { cardProcessor } = bank.providers;
+export async function informCardProcessor(worker: Worker): Promise<void> {
+  const { cardProcessor } = worker.providers;
   if (!cardProcessor) return;
 
-  for await (const due of takeDueRows(bank, 'cards')) {
-    await attemptEach(bank, due, (card) => inform(bank, cardProcessor, card));
+  for await (const due of takeDueRows(worker, 'cards')) {
+    await attemptEach(worker, due, (card) => inform(worker, cardProcessor, card));
   }
 }
 

@@ -8,6 +8,8 @@ import { customers } from './migrations/0002-customers.ts';
 import { ledger } from './migrations/0003-ledger.ts';
 import { payments } from './migrations/0004-payments.ts';
 import { cardsAndIdeal } from './migrations/0005-cards-and-ideal.ts';
+import { interest } from './migrations/0006-interest.ts';
+import { backOffice } from './migrations/0007-back-office.ts';
 
 function script(statements: string): Migration {
   return {
@@ -24,6 +26,8 @@ const migrations = {
   '0003-ledger': script(ledger),
   '0004-payments': script(payments),
   '0005-cards-and-ideal': script(cardsAndIdeal),
+  '0006-interest': script(interest),
+  '0007-back-office': script(backOffice),
 };
 
 export async function migrate(databaseUrl: string, log: Logger): Promise<void> {

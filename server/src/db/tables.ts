@@ -42,13 +42,33 @@ export interface Tables {
   };
   refreshTokens: { hash: string; phoneId: string; parentHash: string | null; createdAt: Date };
 
-  operators: { id: string; name: string; email: string; passwordHash: string; createdAt: Date };
-  operatorInvitations: { tokenHash: string; expiresAt: Date };
+  operators: {
+    id: string;
+    name: string;
+    email: string;
+    passwordHash: string;
+    createdAt: Date;
+    disabledAt: Date | null;
+  };
+  operatorInvitations: { tokenHash: string; invitedBy: string | null; expiresAt: Date };
   operatorSessions: { tokenHash: string; operatorId: string; expiresAt: Date };
 
   outgoingMail: DueWork & { id: string; recipient: string; subject: string; text: string };
 
-  customers: PersonalDetails & { id: string; authUid: string; kycState: KycState; createdAt: Date };
+  customers: PersonalDetails & {
+    id: string;
+    authUid: string;
+    searchName: string;
+    kycState: KycState;
+    createdAt: Date;
+  };
+  deviceTokens: {
+    id: string;
+    customerId: string;
+    phoneId: string;
+    token: string;
+    platform: 'ios' | 'android';
+  };
   identitySubmissions: {
     id: string;
     customerId: string;
@@ -57,7 +77,7 @@ export interface Tables {
     termsVersion: string;
     submittedAt: Date;
     decision: 'approved' | 'rejected' | null;
-    rejectionReason: string | null;
+    rejectionReason: Record<Language, string> | null;
     decidedBy: string | null;
     decidedAt: Date | null;
   };
@@ -198,15 +218,60 @@ export interface Tables {
     createdAt: Date;
   };
   claimedRequests: { requestId: string; accountId: string; transactionId: string };
+
   exceptions: {
     id: string;
     kind: string;
     reference: string;
     accountId: string | null;
     detail: string;
+    unplaced: { amountCents: number; book: 'suspense' | 'ideal' } | null;
+    placedIn: string | null;
+    createdAt: Date;
+    resolvedAt: Date | null;
+  };
+  promotions: {
+    id: string;
+    title: string;
+    body: string;
+    startsAt: Date;
+    endsAt: Date;
+    state: 'draft' | 'published' | 'ended';
+  };
+  taskFailures: { task: string; message: string; times: number; lastAt: Date };
+  auditLog: {
+    position: Generated<number>;
+    operatorId: string | null;
+    action: string;
+    customerId: string | null;
+    detail: string;
     createdAt: Date;
   };
+
   interestRates: { id: string; annualPercent: string; capCents: number; validFrom: Day };
+  interestAccruals: {
+    accountId: string;
+    date: Day;
+    eligibleCents: number;
+    accruedMilliCents: number;
+  };
+  interestPayouts: {
+    accountId: string;
+    month: Day;
+    paidCents: number;
+    carriedMilliCents: number;
+    transactionId: string | null;
+  };
+  interestRuns: {
+    position: Generated<number>;
+    kind: 'accrual' | 'payout';
+    /** The day that is accrued, or the first of the month on which interest is paid. */
+    day: Day;
+    lastAccountId: Generated<string>;
+    accounts: Generated<number>;
+    startedAt: Date;
+    finishedAt: Date | null;
+  };
 }
 
 /** A row that asks for work once `dueAt` has passed. */

@@ -1,5 +1,6 @@
 import { randomUUIDv7 as newId } from 'node:crypto';
 import type { Bank } from '../bank.ts';
+import type { Tables } from '../db/tables.ts';
 
 interface Exception {
   kind:
@@ -15,6 +16,7 @@ interface Exception {
   reference: string;
   accountId?: string;
   detail: string;
+  unplaced?: Tables['exceptions']['unplaced'];
 }
 
 /** Records something that the bank must not settle by itself. */

@@ -14,7 +14,7 @@ import type { Caller, LoadCaller } from '../auth/callers.ts';
 import { confirmedCaller } from '../auth/confirmations.ts';
 import type { Bank } from '../bank.ts';
 import type { Handlers } from './handler.ts';
-import { checked } from './problems.ts';
+import { checked, faultyField } from './problems.ts';
 
 interface Api {
   bank: Bank;
@@ -106,5 +106,5 @@ function sentInput(endpoint: Endpoint, request: FastifyRequest<ApiRequest>): obj
   if (!hasBody(endpoint)) return { ...query, ...params };
   if (typeof body === 'object' && body?.constructor === Object) return { ...body, ...params };
 
-  throw new Refusal('invalid_request', [{ field: '', detail: 'The body must be a JSON object' }]);
+  throw faultyField('', 'The body must be a JSON object');
 }

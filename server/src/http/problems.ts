@@ -18,6 +18,10 @@ export function checked<Schema extends z.ZodType>(
   throw new Refusal('invalid_request', errors);
 }
 
+export function faultyField(field: string, detail: string): Refusal {
+  return new Refusal('invalid_request', [{ field, detail }]);
+}
+
 /** Answers an error with problem JSON. Only a refusal has a code: anything else is no verdict. */
 export function answerWithProblem(
   error: FastifyError,
@@ -46,7 +50,5 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal | unde
     return new Refusal(isPhoto ? 'photo_too_large' : 'request_too_large');
   }
 
-  return statusCode < 500
-    ? new Refusal('invalid_request', [{ field: '', detail: message }])
-    : undefined;
+  return statusCode < 500 ? faultyField('', message) : undefined;
 }

@@ -1,16 +1,15 @@
 import type { Bank } from '../bank.ts';
+import type { Worker } from '../jobs/failures.ts';
 import { forEachDuePayment, type DuePayment } from '../payments/due-payments.ts';
 import { callProvider } from '../providers/call-provider.ts';
 import type { IdealScheme } from '../providers/ideal-scheme.ts';
 
 /** Tells the scheme of each debit. While it does not answer, the payment stays pending. */
-export async function confirmIdealPayments(bank: Bank): Promise<void> {
-  const { idealScheme } = bank.providers;
+export async function confirmIdealPayments(worker: Worker): Promise<void> {
+  const { idealScheme } = worker.providers;
   if (!idealScheme) return;
 
-  await forEachDuePayment(bank, 'confirm-ideal-payments', (payment) =>
-    confirm(bank, idealScheme, payment),
-  );
+  await forEachDuePayment(worker, (payment) => confirm(worker, idealScheme, payment));
 }
 
 async function confirm(

@@ -1,4 +1,4 @@
-import type { Day, Overview } from '@pots/contract';
+import type { Day, Interest, Overview } from '@pots/contract';
 import type { Database } from '../db/database.ts';
 
 export function rateOn(db: Database, day: Day): Promise<Overview['rate']> {
@@ -9,4 +9,8 @@ export function rateOn(db: Database, day: Day): Promise<Overview['rate']> {
     .orderBy('validFrom', 'desc')
     .limit(1)
     .executeTakeFirstOrThrow();
+}
+
+export function allRates(db: Database): Promise<Interest['rates']> {
+  return db.selectFrom('interestRates').selectAll().orderBy('validFrom', 'desc').execute();
 }

@@ -1,6 +1,7 @@
 import { sql, type Expression, type Selectable, type SqlBool } from 'kysely';
 import type { Bank } from '../bank.ts';
 import type { DueWork, Tables } from '../db/tables.ts';
+import { noteFailures, type Worker } from './failures.ts';
 
 const CHUNK_ROWS = 100;
 
@@ -39,15 +40,17 @@ export async function* takeDueRows<Table extends DueTable>(
   }
 }
 
-/** Handles rows side by side. One that fails is logged, and holds up none of the others. */
-export async function attemptEach<Row extends { id: string }>(
-  { log }: Bank,
+/** Handles rows side by side. One that fails is noted, and holds up none of the others. */
+export async function attemptEach<Row>(
+  worker: Worker,
   rows: Row[],
   handle: (row: Row) => Promise<unknown>,
 ): Promise<void> {
-  const attempts = rows.map((row) =>
-    handle(row).catch((err: unknown) => log.warn({ err, id: row.id }, 'will be tried again')),
-  );
+  const attempts = await Promise.allSettled(rows.map(async (row) => handle(row)));
+  const failures = attempts.filter((attempt) => attempt.status === 'rejected');
 
-  await Promise.all(attempts);
+  await noteFailures(
+    worker,
+    failures.map(({ reason }): unknown => reason),
+  );
 }

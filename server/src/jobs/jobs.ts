@@ -10,6 +10,7 @@ export const taskNames = [
   'inform-card-processor',
   'expire-card-holds',
   'list-old-debts',
+  'run-interest',
   'send-mail',
   'forget-expired-sign-ins',
 ] as const;

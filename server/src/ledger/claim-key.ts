@@ -1,5 +1,7 @@
+import { Refusal } from '@pots/contract';
 import type { Database } from '../db/database.ts';
-import type { KeyResult } from './once.ts';
+import { withAccountLock } from './account-lock.ts';
+import { refusalOfRepeat, type KeyResult, type Once } from './once.ts';
 
 /**
  * Uses up a key without moving money, unless it was used before, and returns what stands for it.
@@ -9,16 +11,35 @@ export async function claimKey(
   transaction: Database,
   accountId: string,
   claim: Omit<KeyResult, 'transactionId'>,
-): Promise<KeyResult> {
-  await transaction
-    .insertInto('idempotencyKeys')
-    .values({ accountId, ...claim })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-
-  return transaction
+): Promise<KeyResult & { isNew: boolean }> {
+  const earlier = await transaction
     .selectFrom('idempotencyKeys')
     .selectAll()
     .where((where) => where.and({ accountId, key: claim.key, origin: claim.origin }))
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
+  if (earlier) return { ...earlier, isNew: false };
+
+  await transaction
+    .insertInto('idempotencyKeys')
+    .values({ accountId, ...claim })
+    .execute();
+
+  return { ...claim, transactionId: null, isNew: true };
+}
+
+/** Makes a change that moves no money, the first time that its key is seen. */
+export function changeOnce(
+  db: Database,
+  accountId: string,
+  once: Once,
+  change: (transaction: Database) => Promise<unknown>,
+): Promise<void> {
+  return withAccountLock(db, accountId, async (transaction) => {
+    const result = await claimKey(transaction, accountId, { ...once, refusalCode: null });
+
+    const refusal = refusalOfRepeat(result, once);
+    if (refusal) throw new Refusal(refusal);
+
+    if (result.isNew) await change(transaction);
+  });
 }

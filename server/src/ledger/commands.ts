@@ -1,4 +1,4 @@
-import type { FailureReason, RefusalCode, TransactionType } from '@pots/contract';
+import type { Day, FailureReason, RefusalCode, TransactionType } from '@pots/contract';
 import type { TaskName } from '../jobs/jobs.ts';
 import type { BankBook } from './entry.ts';
 import type { Once } from './once.ts';
@@ -37,6 +37,8 @@ export interface Credit extends Payment {
   kind: 'credit';
   from: BankBook;
   potId?: string;
+  /** The day from which it earns interest, where that is before today. */
+  valueDay?: Day;
 }
 
 /** Pays off what a card settlement left owed. */

@@ -26,7 +26,7 @@ export class Draft {
   readonly newPendingPayments = new Map<string, Owned<FollowUp & { id: string; potId: string }>>();
   readonly endedPendingPayments: string[] = [];
   readonly entries: Owned<EntryRow>[] = [];
-  readonly postings: Owned<Posting & { entryId: string; day: Day }>[] = [];
+  readonly postings: Owned<Posting & { entryId: string; bookingDay: Day; valueDay: Day }>[] = [];
   readonly keyResults: Owned<KeyResult>[] = [];
   readonly claims: Owned<{ requestId: string; transactionId: string }>[] = [];
   readonly cardPayments = new Map<string, Owned<CardPayment>>();
@@ -76,7 +76,7 @@ export class Draft {
     if (!answer || !entries) return;
 
     for (const transaction of transactions) this.#save(account, transaction);
-    for (const entry of entries) this.#post(account, entry, command.kind, answer.id);
+    for (const entry of entries) this.#post(account, entry, command, answer.id);
     this.changedAccounts.add(Object.assign(account, standing));
 
     if (followUp) {
@@ -121,14 +121,24 @@ export class Draft {
     this.transactions.set(id, { ...transaction, accountId: account.id });
   }
 
-  #post(account: Account, entry: Entry, kind: string, transactionId: string): void {
+  #post(account: Account, entry: Entry, command: Command, transactionId: string): void {
+    const { kind } = command;
     const { now, today, newId } = this.#context;
     const entryId = newId();
+    const valueDay = (kind === 'credit' && command.valueDay) || today;
 
     this.entries.push({ id: entryId, accountId: account.id, transactionId, kind, createdAt: now });
 
     for (const { book, potId, amountCents } of entry) {
-      this.postings.push({ entryId, accountId: account.id, book, potId, amountCents, day: today });
+      this.postings.push({
+        entryId,
+        accountId: account.id,
+        book,
+        potId,
+        amountCents,
+        bookingDay: today,
+        valueDay,
+      });
       if (potId === null) continue;
 
       const pot = account.pots.get(potId);

@@ -7,6 +7,7 @@ export type BankBook =
   | 'between_customers'
   | 'ideal'
   | 'card'
+  | 'interest'
   /** What a customer's card payments took beyond what their pots held. */
   | 'owed'
   /** Arrived, and belongs to no customer. */

@@ -50,8 +50,9 @@ const WRITES: Write[] = [
     sql: `
       insert into postings (
         entry_id, account_id, book, pot_id, amount_cents, booking_day, value_day)
-      select *, day from json_to_recordset($rows) as (
-        "entryId" uuid, "accountId" uuid, book text, "potId" uuid, "amountCents" bigint, day date)`,
+      select * from json_to_recordset($rows) as (
+        "entryId" uuid, "accountId" uuid, book text, "potId" uuid, "amountCents" bigint,
+        "bookingDay" date, "valueDay" date)`,
   },
   {
     rows: (draft) => [...draft.changedPots].map(({ id, balanceCents }) => ({ id, balanceCents })),

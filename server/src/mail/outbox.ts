@@ -1,30 +1,57 @@
-import { randomUUIDv7 as newId } from 'node:crypto';
+import type { Language } from '@pots/contract';
+import { sql, type RawBuilder } from 'kysely';
 import { fromKysely } from 'pg-boss';
 import type { Bank } from '../bank.ts';
 import type { Database } from '../db/database.ts';
 import { attemptEach, takeDueRows } from '../jobs/due-work.ts';
+import type { Worker } from '../jobs/failures.ts';
 import type { Letter } from './mailer.ts';
 
-/** Sends a letter if, and only if, the transaction commits. */
-export async function queueMail(
+type Letters = Record<Language, Letter>;
+
+/** Sends a letter in its reader's language if, and only if, the transaction commits. */
+export function queueMail(
+  bank: Bank,
+  transaction: Database,
+  authUid: string,
+  letters: Letters,
+): Promise<void> {
+  return queueFor(bank, transaction, sql`id = ${authUid}`, letters);
+}
+
+export function queueMailToAllCustomers(
+  bank: Bank,
+  transaction: Database,
+  letters: Letters,
+): Promise<void> {
+  const hasAccount = sql`id in (
+    select auth_uid from customers join accounts on customer_id = customers.id
+    where state <> 'closed')`;
+
+  return queueFor(bank, transaction, hasAccount, letters);
+}
+
+async function queueFor(
   { clock, jobs }: Bank,
   transaction: Database,
-  recipient: string,
-  letter: Letter,
+  logins: RawBuilder<unknown>,
+  letters: Letters,
 ): Promise<void> {
-  await transaction
-    .insertInto('outgoingMail')
-    .values({ id: newId(), recipient, ...letter, dueAt: clock.now() })
-    .execute();
+  await sql`
+    insert into outgoing_mail (id, recipient, subject, text, due_at)
+    select gen_random_uuid(), email, letter ->> 'subject', letter ->> 'text', ${clock.now()}
+    from logins
+    join jsonb_each(${letters}) as letters (language, letter) using (language)
+    where ${logins}`.execute(transaction);
 
   await jobs.wake('send-mail', fromKysely(transaction));
 }
 
-export async function sendQueuedMail(bank: Bank): Promise<void> {
-  for await (const due of takeDueRows(bank, 'outgoingMail')) {
-    await attemptEach(bank, due, async (mail) => {
-      await bank.mailer.send(mail.recipient, mail);
-      await bank.db.deleteFrom('outgoingMail').where('id', '=', mail.id).execute();
+export async function sendQueuedMail(worker: Worker): Promise<void> {
+  for await (const due of takeDueRows(worker, 'outgoingMail')) {
+    await attemptEach(worker, due, async (mail) => {
+      await worker.mailer.send(mail.recipient, mail);
+      await worker.db.deleteFrom('outgoingMail').where('id', '=', mail.id).execute();
     });
   }
 }

@@ -1,9 +1,17 @@
 import { randomUUIDv7 as newId } from 'node:crypto';
-import { dayOf, isAdult, photoKinds, Refusal, TERMS_VERSION, type Profile } from '@pots/contract';
+import {
+  dayOf,
+  isAdult,
+  photoKinds,
+  Refusal,
+  searchKey,
+  TERMS_VERSION,
+  type Profile,
+} from '@pots/contract';
 import type { Database } from '../db/database.ts';
 import type { Handler } from '../http/handler.ts';
+import { readProfile } from '../profile/profile.ts';
 import { sealPhoto, toCleanJpeg } from './photos.ts';
-import { readProfile } from './profile.ts';
 
 export const uploadPhoto: Handler<'uploadPhoto'> = async (
   { db, clock, settings },
@@ -38,7 +46,8 @@ export const submitIdentity: Handler<'submitIdentity'> = (
     if (uploadedPhotos.length < photoKinds.length) throw new Refusal('photos_missing');
 
     const customerId = customer?.id ?? newId();
-    const underReview = { ...details, kycState: 'pending_review' } as const;
+    const searchName = searchKey(`${details.firstName} ${details.lastName}`);
+    const underReview = { ...details, searchName, kycState: 'pending_review' } as const;
     await transaction
       .insertInto('customers')
       .values({ id: customerId, authUid, ...underReview, createdAt: now })

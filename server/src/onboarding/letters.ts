@@ -27,7 +27,7 @@ export function approvalLetter(
 
 export function rejectionLetter(
   firstName: string,
-  reason: string,
+  reason: Record<Language, string>,
   canResubmit: boolean,
 ): Record<Language, Letter> {
   return {
@@ -35,7 +35,7 @@ export function rejectionLetter(
       subject: 'We could not confirm your identity',
       text: [
         `Hello ${firstName},`,
-        `We could not confirm your identity. The reason: ${reason}`,
+        `We could not confirm your identity. ${reason.en}`,
         canResubmit ? 'You can try once more in the app.' : 'We cannot open an account for you.',
       ].join('\n\n'),
     },
@@ -43,7 +43,7 @@ export function rejectionLetter(
       subject: 'We konden je identiteit niet bevestigen',
       text: [
         `Hallo ${firstName},`,
-        `We konden je identiteit niet bevestigen. De reden: ${reason}`,
+        `We konden je identiteit niet bevestigen. ${reason.nl}`,
         canResubmit
           ? 'Je kunt het in de app nog één keer proberen.'
           : 'We kunnen geen rekening voor je openen.',

@@ -1,5 +1,6 @@
-import { limits, type PhotoKind } from '@pots/contract';
-import type { Selectable } from 'kysely';
+import { limits, Refusal, type Language, type PhotoKind } from '@pots/contract';
+import { sql, type Selectable } from 'kysely';
+import { audited, type Desk } from '../audit/audit-log.ts';
 import type { Bank } from '../bank.ts';
 import type { Tables } from '../db/tables.ts';
 import { queueMail } from '../mail/outbox.ts';
@@ -8,81 +9,103 @@ import { openAccount } from './open-account.ts';
 import { unsealPhoto } from './photos.ts';
 
 export type Submission = Selectable<Tables['identitySubmissions']>;
-export type IdentityCase = Submission & { email: string; operatorName: string | null };
+export type IdentityCase = Submission & {
+  email: string;
+  language: Language;
+  operatorName: string | null;
+};
 
-export type Verdict = { decision: 'approved' } | { decision: 'rejected'; rejectionReason: string };
+export type Verdict =
+  { decision: 'approved' } | { decision: 'rejected'; rejectionReason: Record<Language, string> };
 
-/** The longest-waiting submissions, oldest first. */
-export function identityQueue({ db }: Bank): Promise<Submission[]> {
-  return db
+export interface IdentityQueue {
+  length: number;
+  /** Those who have waited longest, oldest first. */
+  front: Submission[];
+}
+
+export async function identityQueue({ db }: Bank): Promise<IdentityQueue> {
+  const front = await db
     .selectFrom('identitySubmissions')
     .selectAll()
+    .select(sql<number>`count(*) over ()`.as('waiting'))
     .where('decision', 'is', null)
     .orderBy('submittedAt')
     .orderBy('id')
     .limit(limits.pageRows)
     .execute();
+
+  return { length: front[0]?.waiting ?? 0, front };
 }
 
-export function findIdentityCase({ db }: Bank, id: string): Promise<IdentityCase | undefined> {
+/** Newest first. */
+export function identityCases(
+  { db }: Bank,
+  { id, customerId }: { id?: string; customerId?: string },
+): Promise<IdentityCase[]> {
   return db
     .selectFrom('identitySubmissions')
     .innerJoin('customers', 'customers.id', 'customerId')
     .innerJoin('logins', 'logins.id', 'authUid')
     .leftJoin('operators', 'operators.id', 'decidedBy')
     .selectAll('identitySubmissions')
-    .select(['logins.email', 'operators.name as operatorName'])
-    .where('identitySubmissions.id', '=', id)
-    .executeTakeFirst();
+    .select(['logins.email', 'language', 'operators.name as operatorName'])
+    .where((where) => where.and({ 'identitySubmissions.id': id, customerId }))
+    .orderBy('attempt', 'desc')
+    .execute();
 }
 
-export async function findPhoto(
-  { db, settings }: Bank,
+/** The look is on record before the photo is handed over. */
+export async function lookAtPhoto(
+  desk: Desk,
   submissionId: string,
   kind: PhotoKind,
-): Promise<Buffer | undefined> {
-  const photo = await db
+): Promise<Buffer> {
+  const { id, sealedJpeg, customerId } = await desk.db
     .selectFrom('photos')
-    .select(['id', 'sealedJpeg'])
+    .innerJoin('identitySubmissions', 'identitySubmissions.id', 'submissionId')
+    .select(['photos.id', 'sealedJpeg', 'customerId'])
     .where((where) => where.and({ submissionId, kind }))
-    .executeTakeFirst();
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
 
-  return photo && unsealPhoto(settings, photo.id, photo.sealedJpeg);
+  await audited(desk, async () => ({ action: 'looked at a photo', customerId, detail: kind }));
+
+  return unsealPhoto(desk.settings, id, sealedJpeg);
 }
 
-/** Returns false, and changes nothing, where another operator decided first. */
-export function decideIdentity(
-  bank: Bank,
-  submissionId: string,
-  operatorId: string,
-  verdict: Verdict,
-): Promise<boolean> {
-  return bank.db.transaction().execute(async (transaction) => {
-    const submission = await transaction
+/** A submission that another operator has decided first is not found. */
+export function decideIdentity(desk: Desk, submissionId: string, verdict: Verdict): Promise<void> {
+  return audited(desk, async (transaction) => {
+    const { customerId, attempt } = await transaction
       .updateTable('identitySubmissions')
-      .set({ ...verdict, decidedBy: operatorId, decidedAt: bank.clock.now() })
+      .set({ ...verdict, decidedBy: desk.operatorId, decidedAt: desk.clock.now() })
       .where('id', '=', submissionId)
       .where('decision', 'is', null)
       .returning(['customerId', 'attempt'])
-      .executeTakeFirst();
-    if (!submission) return false;
+      .executeTakeFirstOrThrow(() => new Refusal('not_found'));
 
-    const { firstName, email, language } = await transaction
+    const { firstName, authUid } = await transaction
       .updateTable('customers')
-      .from('logins')
       .set({ kycState: verdict.decision })
-      .where('customers.id', '=', submission.customerId)
-      .whereRef('logins.id', '=', 'authUid')
-      .returning(['firstName', 'email', 'language'])
+      .where('id', '=', customerId)
+      .returning(['firstName', 'authUid'])
       .executeTakeFirstOrThrow();
 
-    const canResubmit = submission.attempt < limits.identitySubmissions;
-    const letter =
-      verdict.decision === 'approved'
-        ? approvalLetter(firstName, await openAccount(bank, transaction, submission.customerId))
-        : rejectionLetter(firstName, verdict.rejectionReason, canResubmit);
+    if (verdict.decision === 'approved') {
+      const account = await openAccount(desk, transaction, customerId);
+      await queueMail(desk, transaction, authUid, approvalLetter(firstName, account));
 
-    await queueMail(bank, transaction, email, letter[language]);
-    return true;
+      return { action: 'approved an identity', customerId };
+    }
+
+    const canResubmit = attempt < limits.identitySubmissions;
+    await queueMail(
+      desk,
+      transaction,
+      authUid,
+      rejectionLetter(firstName, verdict.rejectionReason, canResubmit),
+    );
+
+    return { action: 'rejected an identity', customerId, detail: verdict.rejectionReason.en };
   });
 }

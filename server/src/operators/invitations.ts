@@ -1,21 +1,25 @@
+import { audited } from '../audit/audit-log.ts';
 import { hashToken, randomToken } from '../auth/random-token.ts';
 import type { Bank } from '../bank.ts';
 import { after, DAY_MS } from '../clock.ts';
 
 /** Returns a link with which one person can become an operator. */
-export async function inviteOperator({
-  db,
-  clock,
-  settings,
-}: Pick<Bank, 'db' | 'clock' | 'settings'>): Promise<string> {
+export async function inviteOperator(
+  desk: Pick<Bank, 'db' | 'clock' | 'settings'> & { operatorId?: string },
+): Promise<string> {
   const token = randomToken();
+  const expiresAt = after(desk.clock.now(), DAY_MS);
 
-  await db
-    .insertInto('operatorInvitations')
-    .values({ tokenHash: hashToken(token), expiresAt: after(clock.now(), DAY_MS) })
-    .execute();
+  await audited(desk, async (transaction) => {
+    await transaction
+      .insertInto('operatorInvitations')
+      .values({ tokenHash: hashToken(token), invitedBy: desk.operatorId, expiresAt })
+      .execute();
 
-  return `${settings.publicUrl}/admin/invitations/${token}`;
+    return { action: 'invited an operator' };
+  });
+
+  return `${desk.settings.publicUrl}/admin/invitations/${token}`;
 }
 
 export async function isOpenInvitation({ db, clock }: Bank, token: string): Promise<boolean> {

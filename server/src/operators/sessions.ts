@@ -32,6 +32,7 @@ export function operatorOfSession(
     .select(['id', 'name'])
     .where('tokenHash', '=', hashToken(token))
     .where('expiresAt', '>', clock.now())
+    .where('disabledAt', 'is', null)
     .executeTakeFirst();
 }
 

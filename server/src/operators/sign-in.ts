@@ -1,5 +1,6 @@
 import { randomUUIDv7 as newId } from 'node:crypto';
 import { Refusal } from '@pots/contract';
+import { audited } from '../audit/audit-log.ts';
 import { passChallenge, startChallenge } from '../auth/challenges.ts';
 import { hashPassword, isRightPassword } from '../auth/passwords.ts';
 import { hashToken } from '../auth/random-token.ts';
@@ -38,6 +39,7 @@ export async function startOperatorLogIn(
     .selectFrom('operators')
     .select(['id', 'passwordHash'])
     .where('email', '=', email)
+    .where('disabledAt', 'is', null)
     .executeTakeFirst();
 
   const isRight = await isRightPassword(operator?.passwordHash, password);
@@ -61,14 +63,16 @@ export async function confirmOperator(
   throw new Refusal('code_expired');
 }
 
-function addOperator(
+async function addOperator(
   { db, clock }: Bank,
   email: string,
   { invitationHash, name, passwordHash }: Joining,
 ): Promise<string> {
   const tooLate = (): Refusal => new Refusal('code_expired');
 
-  return db.transaction().execute(async (transaction) => {
+  const id = newId();
+
+  await audited({ db, clock, operatorId: id }, async (transaction) => {
     await transaction
       .deleteFrom('operatorInvitations')
       .where('tokenHash', '=', invitationHash)
@@ -76,13 +80,15 @@ function addOperator(
       .returning('tokenHash')
       .executeTakeFirstOrThrow(tooLate);
 
-    const { id } = await transaction
+    await transaction
       .insertInto('operators')
-      .values({ id: newId(), name, email, passwordHash, createdAt: clock.now() })
+      .values({ id, name, email, passwordHash, createdAt: clock.now() })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(tooLate);
 
-    return id;
+    return { action: 'joined', detail: email };
   });
+
+  return id;
 }

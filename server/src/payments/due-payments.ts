@@ -2,7 +2,7 @@ import { limits } from '@pots/contract';
 import { sql } from 'kysely';
 import type { Bank } from '../bank.ts';
 import { attemptEach, takeDueRows } from '../jobs/due-work.ts';
-import type { TaskName } from '../jobs/jobs.ts';
+import type { Worker } from '../jobs/failures.ts';
 
 export interface DuePayment {
   /** Its transaction's id. */
@@ -20,14 +20,13 @@ export interface DuePayment {
 
 /** Handles the pending payments that are due for a task. Each comes back until it has ended. */
 export async function forEachDuePayment(
-  bank: Bank,
-  task: TaskName,
+  worker: Worker,
   handle: (payment: DuePayment) => Promise<unknown>,
 ): Promise<void> {
-  for await (const due of takeDueRows(bank, 'pendingPayments', sql`task = ${task}`)) {
+  for await (const due of takeDueRows(worker, 'pendingPayments', sql`task = ${worker.task}`)) {
     const ids = due.map(({ id }) => id);
 
-    await attemptEach(bank, await loadPayments(bank, ids), handle);
+    await attemptEach(worker, await loadPayments(worker, ids), handle);
   }
 }
 

@@ -1,10 +1,11 @@
-import { centsToDecimal } from '@pots/contract';
+import { centsToDecimal, parseAmount } from '@pots/contract';
 import type { Selectable, Updateable } from 'kysely';
 import type { Bank } from '../bank.ts';
 import { before, DAY_MS } from '../clock.ts';
 import type { Tables } from '../db/tables.ts';
 import { listForOperators } from '../exceptions/exceptions.ts';
 import { attemptEach, takeDueRows } from '../jobs/due-work.ts';
+import type { Worker } from '../jobs/failures.ts';
 import { oncePerEvent } from '../ledger/once.ts';
 import { callProvider } from '../providers/call-provider.ts';
 import type { IdealAmount } from '../providers/ideal-provider.ts';
@@ -19,9 +20,9 @@ export type TopupRow = Selectable<Tables['topups']>;
 type Progress = Updateable<Tables['topups']>;
 
 /** Runs without the app or a webhook, so neither is needed for the money to arrive. */
-export async function recheckDueTopups(bank: Bank): Promise<void> {
-  for await (const due of takeDueRows(bank, 'topups')) {
-    await attemptEach(bank, due, (topup) => checkTopup(bank, topup));
+export async function recheckDueTopups(worker: Worker): Promise<void> {
+  for await (const due of takeDueRows(worker, 'topups')) {
+    await attemptEach(worker, due, (topup) => checkTopup(worker, topup));
   }
 }
 
@@ -69,7 +70,8 @@ async function askProvider(bank: Bank, topup: TopupRow): Promise<Progress> {
 async function credit(bank: Bank, topup: TopupRow, amount: IdealAmount): Promise<Progress> {
   const asked = `EUR ${centsToDecimal(topup.amountCents)}`;
   const paid = `${amount.currency} ${amount.value}`;
-  if (paid !== asked) return leaveToOperators(bank, topup, `We asked ${asked}; ${paid} was paid.`);
+  if (paid !== asked)
+    return leaveToOperators(bank, topup, amount, `We asked ${asked}; ${paid} was paid.`);
 
   const { receipt } = await bank.ledger.submit(topup.accountId, {
     kind: 'credit',
@@ -79,7 +81,8 @@ async function credit(bank: Bank, topup: TopupRow, amount: IdealAmount): Promise
     amountCents: topup.amountCents,
     label: { type: 'ideal_topup' },
   });
-  if (!receipt) return leaveToOperators(bank, topup, `${paid} was paid to a closed account.`);
+  if (!receipt)
+    return leaveToOperators(bank, topup, amount, `${paid} was paid to a closed account.`);
 
   const { id: transactionId, potId } = receipt.transaction;
   return { status: 'paid', transactionId, potId, dueAt: null };
@@ -88,9 +91,18 @@ async function credit(bank: Bank, topup: TopupRow, amount: IdealAmount): Promise
 async function leaveToOperators(
   bank: Bank,
   { id, accountId }: TopupRow,
+  paid: IdealAmount,
   detail: string,
 ): Promise<Progress> {
-  await listForOperators(bank, { kind: 'unplaced_topup', reference: id, accountId, detail });
+  const euros = paid.currency === 'EUR' ? parseAmount(paid.value) : undefined;
+  const unplaced = euros?.ok ? ({ amountCents: euros.value, book: 'ideal' } as const) : null;
+  await listForOperators(bank, {
+    kind: 'unplaced_topup',
+    reference: id,
+    accountId,
+    detail,
+    unplaced,
+  });
 
   return { status: 'under_review', dueAt: null };
 }

@@ -4,6 +4,7 @@ import type { Bank } from '../bank.ts';
 import type { Tables } from '../db/tables.ts';
 import { listForOperators } from '../exceptions/exceptions.ts';
 import { attemptEach, takeDueRows } from '../jobs/due-work.ts';
+import type { Worker } from '../jobs/failures.ts';
 import { bookBankEntry } from '../ledger/bank-entry.ts';
 import { callProvider } from '../providers/call-provider.ts';
 import type { TransferReturn } from '../providers/clearing.ts';
@@ -38,9 +39,9 @@ export async function planReturn(
   });
 }
 
-export async function returnDueTransfers(bank: Bank): Promise<void> {
-  for await (const due of takeDueRows(bank, 'incomingTransfers')) {
-    await attemptEach(bank, due, (transfer) => sendBack(bank, transfer));
+export async function returnDueTransfers(worker: Worker): Promise<void> {
+  for await (const due of takeDueRows(worker, 'incomingTransfers')) {
+    await attemptEach(worker, due, (transfer) => sendBack(worker, transfer));
   }
 }
 
@@ -77,7 +78,12 @@ async function leaveToOperators(
   { id, amountCents, payeeIban }: Unplaced,
 ): Promise<void> {
   const detail = `${amountCents} cents for ${payeeIban} can be neither placed nor sent back.`;
-  await listForOperators(bank, { kind: 'unreturnable_transfer', reference: id, detail });
+  await listForOperators(bank, {
+    kind: 'unreturnable_transfer',
+    reference: id,
+    detail,
+    unplaced: { amountCents, book: 'suspense' },
+  });
 
   await bank.db
     .updateTable('incomingTransfers')

@@ -1,4 +1,4 @@
-import type { Bank } from '../bank.ts';
+import type { Worker } from '../jobs/failures.ts';
 import { forEachDuePayment, type DuePayment } from '../payments/due-payments.ts';
 import { oncePerEvent } from '../ledger/once.ts';
 import { callProvider } from '../providers/call-provider.ts';
@@ -7,11 +7,11 @@ import { creditPayee } from './credit-payee.ts';
 import { failureReasonOf } from './reason-codes.ts';
 
 /** Hands pending transfers to clearing, and again for as long as their outcome stays out. */
-export async function sendDueTransfers(bank: Bank): Promise<void> {
-  const { clearing } = bank.providers;
+export async function sendDueTransfers(worker: Worker): Promise<void> {
+  const { clearing } = worker.providers;
   if (!clearing) return;
 
-  await forEachDuePayment(bank, 'send-transfers', (payment) =>
+  await forEachDuePayment(worker, (payment) =>
     callProvider((options) => clearing.sendTransfer(asTransfer(payment), options)),
   );
 }
@@ -20,17 +20,17 @@ export async function sendDueTransfers(bank: Bank): Promise<void> {
  * Between two of our customers. The credit comes first: after a crash half-way the transfer is
  * still pending, and runs again.
  */
-export function deliverDueTransfers(bank: Bank): Promise<void> {
-  return forEachDuePayment(bank, 'deliver-transfers', async (payment) => {
+export function deliverDueTransfers(worker: Worker): Promise<void> {
+  return forEachDuePayment(worker, async (payment) => {
     const { id: transactionId, accountId } = payment;
 
     const source = {
       once: oncePerEvent('transfer', transactionId),
       from: 'between_customers',
     } as const;
-    const returnCode = await creditPayee(bank, asTransfer(payment), source);
+    const returnCode = await creditPayee(worker, asTransfer(payment), source);
 
-    await bank.ledger.book(
+    await worker.ledger.book(
       accountId,
       returnCode
         ? { kind: 'release', transactionId, reason: failureReasonOf(returnCode) }

@@ -1,7 +1,7 @@
 export const signIn = `
   create table logins (
     id uuid primary key,
-    email text not null unique,
+    email text collate "C" not null unique,
     password_hash text not null,
     language text not null,
     created_at timestamptz not null
@@ -51,11 +51,13 @@ export const signIn = `
     name text not null,
     email text not null unique,
     password_hash text not null,
-    created_at timestamptz not null
+    created_at timestamptz not null,
+    disabled_at timestamptz
   );
 
   create table operator_invitations (
     token_hash text primary key,
+    invited_by uuid references operators,
     expires_at timestamptz not null
   );
 

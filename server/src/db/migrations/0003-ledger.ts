@@ -7,8 +7,11 @@ export const ledger = `
     revision bigint not null default 0,
     spent_day date,
     spent_cents bigint not null default 0 check (spent_cents >= 0),
+    owed_cents bigint not null default 0 check (owed_cents >= 0),
+    owed_since date check ((owed_cents > 0) = (owed_since is not null)),
     opened_at timestamptz not null
   ) with (fillfactor = 80);
+  create index on accounts (owed_since) where owed_since is not null;
 
   create table pots (
     id uuid primary key,
@@ -38,7 +41,8 @@ export const ledger = `
     position bigint generated always as identity,
     account_id uuid not null,
     pot_id uuid not null references pots,
-    amount_cents bigint not null check (amount_cents <> 0),
+    amount_cents bigint not null check (amount_cents <> 0 or owed_cents > 0),
+    owed_cents bigint not null,
     type transaction_type not null,
     state transaction_state not null,
     counterparty_name text,

@@ -27,22 +27,4 @@ export const payments = `
     unique (account_id, idempotency_key)
   );
   create index on topups (due_at) where due_at is not null;
-
-  create table exceptions (
-    id uuid primary key,
-    kind text not null,
-    reference text not null,
-    account_id uuid references accounts,
-    detail text not null,
-    created_at timestamptz not null,
-    unique (kind, reference)
-  );
-
-  create table interest_rates (
-    id uuid primary key,
-    annual_percent numeric(5, 3) not null check (annual_percent >= 0),
-    cap_cents bigint not null,
-    valid_from date not null unique
-  );
-  insert into interest_rates values (gen_random_uuid(), 0.25, 100000000, '2025-01-01');
 `;

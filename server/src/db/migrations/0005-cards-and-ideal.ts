@@ -1,22 +1,4 @@
 export const cardsAndIdeal = `
-  alter table accounts
-    add owed_cents bigint not null default 0 check (owed_cents >= 0),
-    add owed_since date,
-    add check ((owed_cents > 0) = (owed_since is not null));
-  create index on accounts (owed_since) where owed_since is not null;
-
-  alter table transactions
-    add owed_cents bigint not null default 0,
-    drop constraint transactions_amount_cents_check,
-    add check (amount_cents <> 0 or owed_cents > 0);
-
-  drop view named_transactions;
-  create view named_transactions as
-    select *,
-      (select name from pots where pots.id = pot_id) as pot_name,
-      (select name from pots where pots.id = other_pot_id) as other_pot_name
-    from transactions;
-
   create table cards (
     id uuid primary key,
     position bigint generated always as identity,

@@ -1,4 +1,4 @@
-import { limits, type Customer, type Profile } from '@pots/contract';
+import { limits, type Customer, type Language, type Profile } from '@pots/contract';
 import type { Database } from '../db/database.ts';
 import type { Handler } from '../http/handler.ts';
 
@@ -6,9 +6,9 @@ export const profile: Handler<'profile'> = ({ db }, _input, { authUid }) =>
   readProfile(db, authUid);
 
 export async function readProfile(db: Database, authUid: string): Promise<Profile> {
-  const { email } = await db
+  const { email, language } = await db
     .selectFrom('logins')
-    .select('email')
+    .select(['email', 'language'])
     .where('id', '=', authUid)
     .executeTakeFirstOrThrow();
 
@@ -23,12 +23,16 @@ export async function readProfile(db: Database, authUid: string): Promise<Profil
   return {
     authUid,
     email,
-    customer: await readCustomer(db, authUid),
+    customer: await readCustomer(db, authUid, language),
     uploadedPhotos: photos.map(({ kind }) => kind),
   };
 }
 
-async function readCustomer(db: Database, authUid: string): Promise<Customer | null> {
+async function readCustomer(
+  db: Database,
+  authUid: string,
+  language: Language,
+): Promise<Customer | null> {
   const row = await db
     .selectFrom('customers')
     .innerJoin('identitySubmissions', 'customerId', 'customers.id')
@@ -39,10 +43,11 @@ async function readCustomer(db: Database, authUid: string): Promise<Customer | n
     .executeTakeFirst();
   if (!row) return null;
 
-  const { authUid: _authUid, attempt, createdAt, ...customer } = row;
+  const { authUid: _authUid, searchName: _searchName, attempt, createdAt, ...customer } = row;
 
   return {
     ...customer,
+    rejectionReason: customer.rejectionReason?.[language] ?? null,
     canResubmit: customer.kycState === 'rejected' && attempt < limits.identitySubmissions,
     createdAt: createdAt.toISOString(),
   };

@@ -1,0 +1,34 @@
+import { dayOf, monthOf } from '@pots/contract';
+import { time } from '@pots/server/admin/parts.ts';
+import { addToDay, fromBankTime } from '@pots/server/calendar.ts';
+import { html } from 'hono/html';
+import { z } from 'zod';
+import { action, card, live, type Panel } from './panel.ts';
+
+const jumpSchema = z.object({ to: z.enum(['tomorrow', 'nextMonth']) });
+
+export const clockPanel: Panel = (http, { clock, server }) => {
+  const reading = live(http, '/clock', () => html`<strong>${time(clock.now())}</strong>`);
+
+  const jumpForm = action(http, '/clock', jumpSchema, async ({ to }) => {
+    const today = dayOf(clock.now());
+    const day =
+      to === 'tomorrow' ? addToDay(today, { days: 1 }) : addToDay(monthOf(today), { months: 1 });
+
+    await clock.jumpTo(fromBankTime(`${day}T08:00`));
+    await server.finishDueWork();
+  });
+
+  return async () =>
+    card(
+      'Clock',
+      'The time in Amsterdam for the bank and all around it. It only goes forward.',
+      html`${await reading()}
+      ${jumpForm(
+        html`<div class="row">
+          <button class="quiet grow" name="to" value="tomorrow">Run the night</button>
+          <button class="quiet grow" name="to" value="nextMonth">Go to next month</button>
+        </div>`,
+      )}`,
+    );
+};

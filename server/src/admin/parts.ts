@@ -1,0 +1,131 @@
+import { BANK_TIME_ZONE, type Day } from '@pots/contract';
+import { html } from 'hono/html';
+import type { Html } from './html.ts';
+
+type Content = Html | string | number | null | undefined | false;
+type Tone = 'good' | 'warning' | 'neutral';
+
+const formats = {
+  time: new Intl.DateTimeFormat('en-GB', {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+    timeZone: BANK_TIME_ZONE,
+  }),
+  date: new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' }),
+  euros: new Intl.NumberFormat('en-GB', { style: 'currency', currency: 'EUR' }),
+  percent: new Intl.NumberFormat('en-GB', { minimumFractionDigits: 2 }),
+};
+
+export function time(instant: Date): Html {
+  return html`<time datetime="${instant.toISOString()}">${formats.time.format(instant)}</time>`;
+}
+
+export function date(day: Day): string {
+  return formats.date.format(new Date(day));
+}
+
+export function euros(cents: number): string {
+  return formats.euros.format(cents / 100);
+}
+
+export function percent(decimal: string): string {
+  return `${formats.percent.format(Number(decimal))}%`;
+}
+
+/** A code such as `pending_review`, as "Pending review". */
+export function inWords(code: string): string {
+  return code.charAt(0).toUpperCase() + code.slice(1).replace(/[_-]/gu, ' ');
+}
+
+export function notice(tone: Tone, text: Content): Html | undefined {
+  return text ? html`<p class="notice ${tone}" role="status">${text}</p>` : undefined;
+}
+
+export function badge(tone: Tone, text: string): Html {
+  return html`<span class="badge ${tone}">${text}</span>`;
+}
+
+export function facts(values: Record<string, Content>): Html {
+  return html`<dl>
+    ${Object.entries(values).map(
+      ([name, value]) =>
+        value &&
+        html`<dt>${name}</dt>
+          <dd>${value}</dd>`,
+    )}
+  </dl>`;
+}
+
+/** A table with a column for each heading, or a sentence where there are no rows. */
+export function table<Row>(
+  rows: Row[],
+  whenEmpty: string,
+  columns: Record<string, (row: Row) => Content>,
+): Html {
+  if (rows.length === 0) return html`<p class="card empty">${whenEmpty}</p>`;
+
+  const cellsOf = (row: Row): Html[] =>
+    Object.values(columns).map((cell) => html`<td>${cell(row)}</td>`);
+
+  return html`<div class="card scrolls" tabindex="0">
+    <table>
+      <thead>
+        <tr>
+          ${Object.keys(columns).map((heading) => html`<th>${heading}</th>`)}
+        </tr>
+      </thead>
+      <tbody>
+        ${rows.map(
+          (row) =>
+            html`<tr>
+              ${cellsOf(row)}
+            </tr>`,
+        )}
+      </tbody>
+    </table>
+  </div>`;
+}
+
+/** A button that posts by itself. */
+export function actionButton(
+  csrf: Html,
+  address: string,
+  label: string,
+  look: '' | 'quiet' | 'danger' = '',
+): Html {
+  return html`<form method="post" action="${address}">
+    ${csrf}<button class="${look}">${label}</button>
+  </form>`;
+}
+
+interface Field {
+  label: string;
+  name: string;
+  type?: 'text' | 'email' | 'password' | 'search' | 'date' | 'datetime-local' | 'lines';
+  autocomplete?: string;
+  isOptional?: boolean;
+  value?: string;
+  error?: string;
+}
+
+export function field({
+  label,
+  name,
+  type = 'text',
+  autocomplete = 'off',
+  isOptional,
+  value = '',
+  error,
+}: Field): Html {
+  const attributes = html`name="${name}" autocomplete="${autocomplete}"
+  aria-invalid="${String(error !== undefined)}" ${!isOptional && 'required'}`;
+  const input =
+    type === 'lines'
+      ? html`<textarea ${attributes} rows="5">${value}</textarea>`
+      : html`<input ${attributes} type="${type}" value="${value}" />`;
+
+  return html`<div class="field">
+    <label>${label} ${input}</label>
+    ${error && html`<p class="error" role="alert">${label} ${error}.</p>`}
+  </div>`;
+}

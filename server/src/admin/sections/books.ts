@@ -1,0 +1,66 @@
+import { html } from 'hono/html';
+import { latestRuns } from '../../interest/runs.ts';
+import { recentFailures } from '../../jobs/failures.ts';
+import type { Posting } from '../../ledger/entry.ts';
+import { trialBalance, type BookBalance } from '../../ledger/trial-balance.ts';
+import type { Html } from '../html.ts';
+import { badge, date, euros, inWords, table, time } from '../parts.ts';
+import type { Section } from '../section.ts';
+
+const BOOKS: Record<string, string> = {
+  pot: "Customers' pots",
+  in_flight: 'Pending payments',
+  suspense: 'Suspense',
+  between_customers: 'Between customers',
+  clearing: 'Clearing',
+  ideal: 'iDEAL',
+  card: 'Card settlement',
+  interest: 'Interest paid',
+  owed: 'Owed by customers',
+} satisfies Record<Posting['book'], string>;
+
+export const booksSection: Section = (routes) => {
+  routes.page('/books', async ({ desk }) => ({
+    title: 'Books',
+    body: html`<h1>Books</h1>
+      ${trialBalanceTable(await trialBalance(desk.db))}
+      <h2>Last interest runs</h2>
+      ${table(await latestRuns(desk.db, 10), 'The first run follows the first midnight.', {
+        Run: ({ kind, day }) => `${inWords(kind)} of ${date(day)}`,
+        Accounts: ({ accounts }) => accounts,
+        Started: ({ startedAt }) => time(startedAt),
+        Finished: ({ finishedAt }) =>
+          finishedAt ? time(finishedAt) : badge('warning', 'Under way'),
+      })}
+      <h2>Failed jobs</h2>
+      ${table(await recentFailures(desk), 'No job failed in the last seven days.', {
+        'Job, which tries again by itself': ({ task, message }) =>
+          html`${inWords(task)} <small>${message}</small>`,
+        Times: ({ times }) => times,
+        Last: ({ lastAt }) => time(lastAt),
+      })}`,
+  }));
+};
+
+function trialBalanceTable(balances: BookBalance[]): Html {
+  const rows = balances.map(({ book, cents }) => ({
+    name: BOOKS[book],
+    debit: Math.max(0, -cents),
+    credit: Math.max(0, cents),
+  }));
+  const total = {
+    name: 'Total',
+    debit: rows.reduce((sum, { debit }) => sum + debit, 0),
+    credit: rows.reduce((sum, { credit }) => sum + credit, 0),
+  };
+
+  return html`<h2>
+      Trial balance
+      ${total.debit === total.credit ? badge('good', 'Balanced') : badge('warning', 'Not balanced')}
+    </h2>
+    ${table([...rows, total], '', {
+      Book: ({ name }) => name,
+      Debit: ({ debit }) => debit > 0 && euros(debit),
+      Credit: ({ debit, credit }) => (credit > 0 || debit === 0) && euros(credit),
+    })}`;
+}

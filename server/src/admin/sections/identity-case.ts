@@ -1,0 +1,118 @@
+import { limits, type PhotoKind } from '@pots/contract';
+import { html } from 'hono/html';
+import type { CustomerFile } from '../../customers/customers.ts';
+import { rejectionReasons } from '../../onboarding/rejection-reasons.ts';
+import type { IdentityCase, Submission } from '../../onboarding/review.ts';
+import type { Form } from '../forms.ts';
+import type { Html } from '../html.ts';
+import { badge, facts, field, notice, time } from '../parts.ts';
+import { fullName, personalFacts } from './personal-details.ts';
+
+const LANGUAGES = { en: 'English', nl: 'Dutch' };
+
+interface Dossier {
+  identityCase: IdentityCase;
+  earlier: IdentityCase | undefined;
+  namesakes: CustomerFile[];
+}
+
+export function caseBody({ identityCase, earlier, namesakes }: Dossier, form: Form): Html {
+  const { details, email, submittedAt, termsVersion, decision } = identityCase;
+
+  return html`<h1>${fullName(details)} ${attemptBadge(identityCase)}</h1>
+    ${notice('neutral', decisionOf(identityCase))}
+    ${earlier && earlierNotice(earlier, identityCase)} ${namesakes.map(namesakeNotice)}
+    <div class="side-by-side">
+      ${photo(identityCase, 'document', 'Identity document')}
+      ${photo(identityCase, 'selfie', 'Selfie')}
+      <section class="card stack">
+        <h2>Details</h2>
+        ${facts({ ...personalFacts(details), 'E-mail': email, Submitted: time(submittedAt), Terms: termsVersion })}
+      </section>
+    </div>
+    ${!decision && html`<div class="side-by-side">${approveForm(form)} ${rejectForm(identityCase, form)}</div>`}`;
+}
+
+export function attemptBadge({ attempt }: Submission): Html | undefined {
+  return attempt > 1 ? badge('warning', 'Second try') : undefined;
+}
+
+export function decisionOf({
+  decision,
+  operatorName,
+  details,
+  rejectionReason,
+}: IdentityCase): string | null {
+  return (
+    decision && `${operatorName} ${decision} ${fullName(details)}. ${rejectionReason?.en ?? ''}`
+  );
+}
+
+function earlierNotice(earlier: IdentityCase, { details }: Submission): Html | undefined {
+  const now = personalFacts(details);
+  const changes = Object.entries(personalFacts(earlier.details))
+    .filter(([name, value]) => value !== now[name])
+    .map(([name, value]) => `${name} was ${value}. `);
+
+  return notice(
+    'warning',
+    html`${decisionOf(earlier)} ${changes}
+      <a href="/admin/identity/${earlier.id}">See the earlier submission</a>`,
+  );
+}
+
+function namesakeNotice({ id, email }: CustomerFile): Html | undefined {
+  return notice(
+    'warning',
+    html`Same name and birth date as <a href="/admin/customers/${id}">${email}</a>`,
+  );
+}
+
+function photo({ id }: Submission, kind: PhotoKind, title: string): Html {
+  const address = `/admin/identity/${id}/photos/${kind}`;
+
+  return html`<section class="card stack">
+    <h2>${title}</h2>
+    <a href="${address}"><img src="${address}" alt="${title}" /></a>
+  </section>`;
+}
+
+function approveForm({ csrf }: Form): Html {
+  return html`<form class="card stack" method="post">
+    <h2>Do the photos and details match?</h2>
+    <p class="muted grow">Approving opens the account and e-mails the customer.</p>
+    ${csrf}
+    <button name="verdict" value="approve">Approve</button>
+  </form>`;
+}
+
+function rejectForm({ attempt, language }: IdentityCase, form: Form): Html {
+  const chosen = form.of('verdict').value;
+  const options = Object.entries({
+    '': { en: 'Choose a reason' },
+    ...rejectionReasons,
+    other: { en: 'Something else' },
+  }).map(
+    ([value, { en }]) =>
+      html`<option value="${value}" ${value === chosen && 'selected'}>${en}</option>`,
+  );
+
+  return html`<form class="card stack" method="post">
+    <h2>Is something wrong?</h2>
+    <p class="muted">
+      The customer reads the reason, and speaks ${LANGUAGES[language]}.
+      ${attempt < limits.identitySubmissions ? 'They can try once more.' : 'This rejection is final.'}
+    </p>
+    ${form.csrf}
+    <label
+      >Reason
+      <select name="verdict" required>
+        ${options}
+      </select></label
+    >
+    <div class="if-other">
+      ${field({ ...form.of('ownWords'), label: 'Your own reason', isOptional: true })}
+    </div>
+    <button class="danger">Reject</button>
+  </form>`;
+}

@@ -1,0 +1,107 @@
+import { photoKinds, Refusal } from '@pots/contract';
+import { html } from 'hono/html';
+import { z } from 'zod';
+import { MINUTE_MS } from '../../clock.ts';
+import { namesakesOf } from '../../customers/customers.ts';
+import { rejectionReasons } from '../../onboarding/rejection-reasons.ts';
+import {
+  decideIdentity,
+  identityCases,
+  identityQueue,
+  lookAtPhoto,
+  type Verdict,
+} from '../../onboarding/review.ts';
+import { checked } from '../../http/problems.ts';
+import type { Html } from '../html.ts';
+import { notice, table, time } from '../parts.ts';
+import { requiredLine, type Draw, type Section, type Visit } from '../section.ts';
+import { attemptBadge, caseBody, decisionOf } from './identity-case.ts';
+import { fullName } from './personal-details.ts';
+
+const readyMade = Object.keys(rejectionReasons) as (keyof typeof rejectionReasons)[];
+
+const verdictSchema = z
+  .discriminatedUnion('verdict', [
+    z.object({ verdict: z.enum(['approve', ...readyMade]) }),
+    z.object({ verdict: z.literal('other'), ownWords: requiredLine }),
+  ])
+  .transform((form): Verdict => {
+    if (form.verdict === 'approve') return { decision: 'approved' };
+
+    const rejectionReason =
+      'ownWords' in form
+        ? { en: form.ownWords, nl: form.ownWords }
+        : rejectionReasons[form.verdict];
+    return { decision: 'rejected', rejectionReason };
+  });
+
+export const identitySection: Section = (routes) => {
+  routes.page('/identity', queuePage);
+  routes.page('/identity/:id', casePage);
+
+  for (const kind of photoKinds) {
+    routes.jpeg(`/identity/:id/photos/${kind}`, ({ desk, id }) => lookAtPhoto(desk, id, kind));
+  }
+
+  routes.form(
+    '/identity/:id',
+    { schema: verdictSchema, page: casePage },
+    async ({ desk, id }, verdict) => {
+      await decideIdentity(desk, id, verdict);
+
+      const [next] = (await identityQueue(desk)).front;
+      return `/admin/identity${next ? `/${next.id}` : ''}?decided=${id}`;
+    },
+  );
+};
+
+const queuePage: Draw = async (visit) => {
+  const { length, front } = await identityQueue(visit.desk);
+  const now = visit.desk.clock.now();
+
+  return {
+    title: 'Identity checks',
+    body: html`<h1>Identity checks</h1>
+      ${front[0] && html`<p class="muted">${length} waiting, the first for ${waitOf(front[0].submittedAt, now)}.</p>`}
+      ${await lastDecision(visit)}
+      ${table(front, 'Nobody is waiting.', {
+        Name: (row) =>
+          html`<a href="/admin/identity/${row.id}">${fullName(row.details)}</a>
+            ${attemptBadge(row)}`,
+        Town: ({ details }) => details.city,
+        Submitted: ({ submittedAt }) => time(submittedAt),
+        Waiting: ({ submittedAt }) => waitOf(submittedAt, now),
+      })}`,
+  };
+};
+
+const casePage: Draw = async (visit) => {
+  const { desk, id, form } = visit;
+
+  const [identityCase] = await identityCases(desk, { id });
+  if (!identityCase) throw new Refusal('not_found');
+
+  const { customerId, attempt, details } = identityCase;
+  const earlier = (await identityCases(desk, { customerId })).find(
+    (other) => other.attempt < attempt,
+  );
+  const namesakes = await namesakesOf(desk, customerId);
+
+  return {
+    title: fullName(details),
+    body: html`${await lastDecision(visit)} ${caseBody({ identityCase, earlier, namesakes }, form)}`,
+  };
+};
+
+async function lastDecision({ desk, query }: Visit): Promise<Html | undefined> {
+  const { decided } = checked(z.object({ decided: z.uuid().optional() }), query);
+  const [decidedCase] = decided ? await identityCases(desk, { id: decided }) : [];
+
+  return notice('good', decidedCase && decisionOf(decidedCase));
+}
+
+function waitOf(since: Date, now: Date): string {
+  const minutes = Math.floor((now.getTime() - since.getTime()) / MINUTE_MS);
+
+  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}

@@ -1,0 +1,23 @@
+import { formatPhone } from '@pots/contract';
+import type { PersonalDetails } from '../../db/tables.ts';
+import { date } from '../parts.ts';
+
+const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+
+export function fullName({ firstName, lastName }: PersonalDetails): string {
+  return `${firstName} ${lastName}`;
+}
+
+export function personalFacts(details: PersonalDetails): Record<string, string | undefined> {
+  const { street, postcode, city, country } = details;
+
+  return {
+    'First name': details.firstName,
+    'Last name': details.lastName,
+    Born: date(details.birthDate),
+    Address: `${street}, ${postcode} ${city}, ${countryNames.of(country)}`,
+    Phone: formatPhone(details.phone),
+    'Lives in': countryNames.of(details.residencyCountry),
+    'Pays tax in': countryNames.of(details.taxCountry),
+  };
+}

@@ -1,0 +1,62 @@
+import { limits } from '@pots/contract';
+import { sql } from 'kysely';
+import type { Bank } from '../bank.ts';
+import type { Database } from '../db/database.ts';
+
+/** The bank, as one operator works it. */
+export interface Desk extends Bank {
+  operatorId: string;
+}
+
+interface Deed {
+  /** Reads on from the operator's name: "blocked an account". */
+  action: string;
+  customerId?: string;
+  detail?: string;
+}
+
+export interface AuditEntry {
+  position: number;
+  createdAt: Date;
+  operatorName: string | null;
+  action: string;
+  customerId: string | null;
+  customerName: string | null;
+  detail: string;
+}
+
+/** Runs `work` in a transaction together with the record of what it says it did. */
+export function audited(
+  { db, clock, operatorId }: Pick<Bank, 'db' | 'clock'> & { operatorId?: string },
+  work: (transaction: Database) => Promise<Deed>,
+): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    const { detail = '', ...deed } = await work(transaction);
+
+    await transaction
+      .insertInto('auditLog')
+      .values({ operatorId, ...deed, detail, createdAt: clock.now() })
+      .execute();
+  });
+}
+
+/** A page of the log, newest first. */
+export function readAuditLog(
+  { db }: Bank,
+  { before = Number.MAX_SAFE_INTEGER, customerId }: { before?: number; customerId?: string },
+): Promise<AuditEntry[]> {
+  return db
+    .selectFrom('auditLog')
+    .leftJoin('operators', 'operators.id', 'operatorId')
+    .leftJoin('customers', 'customers.id', 'customerId')
+    .selectAll('auditLog')
+    .select([
+      'operators.name as operatorName',
+      sql<string | null>`first_name || ' ' || last_name`.as('customerName'),
+    ])
+    .where('position', '<', before)
+    .where((where) => where.and({ customerId }))
+    .orderBy('position', 'desc')
+    .limit(limits.pageRows)
+    .execute();
+}

@@ -1,0 +1,76 @@
+import { limits, parseIban, Refusal, searchKey, type AccountState } from '@pots/contract';
+import { sql, type Expression, type Selectable, type SqlBool } from 'kysely';
+import { audited, type Desk } from '../audit/audit-log.ts';
+import type { Bank } from '../bank.ts';
+import type { Tables } from '../db/tables.ts';
+
+export interface CustomerFile extends Selectable<Tables['customers']> {
+  email: string;
+  accountId: string | null;
+  iban: string | null;
+  state: AccountState | null;
+}
+
+/** By IBAN, by the start of an e-mail address, or by parts of a name in any order. */
+export function searchCustomers(bank: Bank, text: string): Promise<CustomerFile[]> {
+  const iban = parseIban(text);
+  if (iban.ok) return customersWhere(bank, sql`iban = ${iban.value}`);
+
+  const literal = searchKey(text).replace(/[\\%_]/gu, '\\$&');
+  if (literal.includes('@')) return customersWhere(bank, sql`email like ${`${literal}%`}`);
+
+  const words = literal.split(' ').map((word) => sql`search_name like ${`%${word}%`}`);
+  return customersWhere(bank, sql`${sql.join(words, sql` and `)}`);
+}
+
+export async function findCustomer(bank: Bank, id: string): Promise<CustomerFile> {
+  const [customer] = await customersWhere(bank, sql`customers.id = ${id}`);
+  if (!customer) throw new Refusal('not_found');
+
+  return customer;
+}
+
+/** Others with the same name and birth date, who may be the same person. */
+export function namesakesOf(bank: Bank, id: string): Promise<CustomerFile[]> {
+  return customersWhere(
+    bank,
+    sql`customers.id <> ${id} and (birth_date, search_name) =
+      (select birth_date, search_name from customers where id = ${id})`,
+  );
+}
+
+function customersWhere({ db }: Bank, condition: Expression<SqlBool>): Promise<CustomerFile[]> {
+  return db
+    .selectFrom('customers')
+    .innerJoin('logins', 'logins.id', 'authUid')
+    .leftJoin('accounts', 'customerId', 'customers.id')
+    .selectAll('customers')
+    .select(['email', 'accounts.id as accountId', 'iban', 'state'])
+    .where(condition)
+    .orderBy('customers.id', 'desc')
+    .limit(limits.pageRows)
+    .execute();
+}
+
+/** The update takes the account's lock, so a block holds for the very next payment. */
+export function setAccountState(
+  desk: Desk,
+  customerId: string,
+  { state, reason }: { state: 'open' | 'blocked'; reason: string },
+): Promise<void> {
+  return audited(desk, async (transaction) => {
+    await transaction
+      .updateTable('accounts')
+      .set({ state })
+      .where('customerId', '=', customerId)
+      .where('state', '<>', 'closed')
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+
+    return {
+      action: state === 'open' ? 'unblocked an account' : 'blocked an account',
+      customerId,
+      detail: reason,
+    };
+  });
+}

@@ -1,0 +1,112 @@
+import { dayOf, monthOf, type Day } from '@pots/contract';
+import type { Selectable } from 'kysely';
+import type { Bank } from '../bank.ts';
+import { addToDay } from '../calendar.ts';
+import type { Database } from '../db/database.ts';
+import type { Tables } from '../db/tables.ts';
+import { untilBatchesEnd } from '../ledger/until-batches-end.ts';
+import { accrue } from './accrual.ts';
+import { nextChunk } from './chunk.ts';
+import { payOut } from './payout.ts';
+
+export type InterestRun = Selectable<Tables['interestRuns']>;
+type RunKey = Pick<InterestRun, 'kind' | 'day'>;
+
+// A payout shares the ledger's queue with payments, which wait behind at most one chunk.
+const KINDS = {
+  accrual: { work: accrue, chunkAccounts: 10_000 },
+  payout: { work: payOut, chunkAccounts: 400 },
+};
+
+/**
+ * Accrues each day that has ended, and pays out between a month's last day and the next one's first.
+ * Runs go strictly in that order and remember how far they are, so downtime, a crash or a second
+ * server changes nobody's interest.
+ */
+export async function runInterest(bank: Bank): Promise<void> {
+  while (!bank.jobs.stopping.aborted) {
+    const run = await dueRun(bank);
+    if (!run) return;
+
+    await finishRun(bank, run);
+  }
+}
+
+export function latestRuns(db: Database, count: number): Promise<InterestRun[]> {
+  return db
+    .selectFrom('interestRuns')
+    .selectAll()
+    .orderBy('position', 'desc')
+    .limit(count)
+    .execute();
+}
+
+async function dueRun({ db, clock }: Bank): Promise<RunKey | undefined> {
+  const today = dayOf(clock.now());
+  const accrualOf = (day: Day): RunKey | undefined =>
+    day < today ? { kind: 'accrual', day } : undefined;
+
+  const [last] = await latestRuns(db, 1);
+  if (!last) return accrualOf((await firstDayOfBusiness(db)) ?? today);
+  if (!last.finishedAt) return { kind: last.kind, day: last.day };
+  if (last.kind === 'payout') return accrualOf(last.day);
+
+  const next = addToDay(last.day, { days: 1 });
+  return next === monthOf(next) ? { kind: 'payout', day: next } : accrualOf(next);
+}
+
+async function firstDayOfBusiness(db: Database): Promise<Day | undefined> {
+  const first = await db
+    .selectFrom('accounts')
+    .select('openedAt')
+    .orderBy('openedAt')
+    .limit(1)
+    .executeTakeFirst();
+
+  return first && dayOf(first.openedAt);
+}
+
+async function finishRun(bank: Bank, run: RunKey): Promise<void> {
+  await bank.db
+    .insertInto('interestRuns')
+    .values({ ...run, startedAt: bank.clock.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+  // A payment that was decided just before midnight may not have committed yet.
+  await untilBatchesEnd(bank.db);
+
+  let isFinished = false;
+  while (!isFinished && !bank.jobs.stopping.aborted) isFinished = await doNextChunk(bank, run);
+}
+
+/** Holds the run's row, so servers take turns. Returns whether the run is finished. */
+function doNextChunk(bank: Bank, run: RunKey): Promise<boolean> {
+  const { work, chunkAccounts } = KINDS[run.kind];
+
+  return bank.db.transaction().execute(async (transaction) => {
+    const { position, lastAccountId, accounts, finishedAt } = await transaction
+      .selectFrom('interestRuns')
+      .selectAll()
+      .where((where) => where.and(run))
+      .forUpdate()
+      .executeTakeFirstOrThrow();
+    if (finishedAt) return true;
+
+    const chunk = await nextChunk(transaction, lastAccountId, chunkAccounts);
+    await work(bank, transaction, run.day, chunk);
+
+    const isFinished = chunk.size < chunkAccounts;
+    await transaction
+      .updateTable('interestRuns')
+      .set({
+        lastAccountId: chunk.lastId,
+        accounts: accounts + chunk.size,
+        finishedAt: isFinished ? bank.clock.now() : null,
+      })
+      .where('position', '=', position)
+      .execute();
+
+    return isFinished;
+  });
+}

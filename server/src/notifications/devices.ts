@@ -1,0 +1,31 @@
+import { randomUUIDv7 as newId } from 'node:crypto';
+import type { Handler } from '../http/handler.ts';
+import { withAccountLock } from '../ledger/account-lock.ts';
+
+export const registerDevice: Handler<'registerDevice'> = (
+  { db },
+  { token, platform },
+  { accountId, authUid, phoneId },
+) =>
+  withAccountLock(db, accountId, async (transaction) => {
+    const customerId = transaction
+      .selectFrom('customers')
+      .select('id')
+      .where('authUid', '=', authUid);
+    const owner = { customerId, phoneId, platform };
+
+    await transaction.deleteFrom('deviceTokens').where('phoneId', '=', phoneId).execute();
+    await transaction
+      .insertInto('deviceTokens')
+      .values({ id: newId(), token, ...owner })
+      .onConflict((conflict) => conflict.column('token').doUpdateSet(owner))
+      .execute();
+
+    return {};
+  });
+
+export const forgetDevice: Handler<'forgetDevice'> = async ({ db }, _input, { phoneId }) => {
+  await db.deleteFrom('deviceTokens').where('phoneId', '=', phoneId).execute();
+
+  return {};
+};

@@ -1,0 +1,32 @@
+import { Refusal } from '@pots/contract';
+import { audited, type Desk } from '../audit/audit-log.ts';
+import type { Bank } from '../bank.ts';
+import type { Tables } from '../db/tables.ts';
+
+export type ListedOperator = Omit<Tables['operators'], 'passwordHash'>;
+
+export function allOperators({ db }: Bank): Promise<ListedOperator[]> {
+  return db
+    .selectFrom('operators')
+    .select(['id', 'name', 'email', 'createdAt', 'disabledAt'])
+    .orderBy('name')
+    .execute();
+}
+
+/** Holds from their next request. Nobody can disable themselves, which would lock the last one out. */
+export function disableOperator(desk: Desk, id: string): Promise<void> {
+  return audited(desk, async (transaction) => {
+    const { name } = await transaction
+      .updateTable('operators')
+      .set({ disabledAt: desk.clock.now() })
+      .where('id', '=', id)
+      .where('id', '<>', desk.operatorId)
+      .returning('name')
+      .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+
+    // Otherwise they could come back in through a link of their own.
+    await transaction.deleteFrom('operatorInvitations').where('invitedBy', '=', id).execute();
+
+    return { action: 'disabled an operator', detail: name };
+  });
+}

@@ -1,0 +1,61 @@
+import { test } from '@pots/dev-server/testing';
+import { expect } from 'vitest';
+
+const summer = {
+  title: 'Summer bonus',
+  body: 'Save €100.\r\n\r\nGet <b>more</b>.',
+  startsAt: '2027-07-01T09:00',
+  endsAt: '2027-07-31T18:00',
+};
+
+test('a promotion shows from its start to its end in Amsterdam, both included', async ({
+  bank,
+  anna,
+}) => {
+  await (await bank.signedInOperator()).publishPromotion(summer);
+
+  const shown = [];
+  for (const instant of [
+    '07-01T06:59:59.999Z',
+    '07-01T07:00:00Z',
+    '07-31T16:00:00Z',
+    '07-31T16:00:00.001Z',
+  ]) {
+    bank.setClock(`2027-${instant}`);
+    shown.push((await anna.api.promotions()).promotions[0]?.body);
+  }
+
+  const body = 'Save €100.\n\nGet <b>more</b>.';
+  expect(shown).toEqual([undefined, body, body, undefined]);
+});
+
+test('customers see neither a draft nor a promotion that was ended, and do see an edit', async ({
+  bank,
+  anna,
+}) => {
+  const operator = await bank.signedInOperator();
+  const always = { ...summer, startsAt: '2020-01-01T00:00', endsAt: '2040-01-01T00:00' };
+  const titles = async () => (await anna.api.promotions()).promotions.map(({ title }) => title);
+
+  const { path } = await operator.submit('/admin/promotions/new', always);
+  expect(await titles()).toEqual([]);
+
+  await operator.submit(path, {}, `${path}/published`);
+  await operator.submit(path, { ...always, title: 'Winter bonus' });
+  expect(await titles()).toEqual(['Winter bonus']);
+
+  await operator.submit(path, {}, `${path}/ended`);
+  expect(await titles()).toEqual([]);
+});
+
+test.for([
+  [{ endsAt: '2027-06-01T09:00' }, 'must be after the start'],
+  [{ startsAt: '2027-03-28T02:30' }, 'occurs exactly once in Amsterdam'],
+] as const)('%j is refused, and what was typed stays', async ([change, message], { bank }) => {
+  const { html } = await (
+    await bank.signedInOperator()
+  ).submit('/admin/promotions/new', { ...summer, ...change });
+
+  expect(html).toContain(message);
+  expect(html).toContain('Get &lt;b&gt;more');
+});

@@ -1,0 +1,80 @@
+import { randomUUIDv7 as newId } from 'node:crypto';
+import { limits, Refusal } from '@pots/contract';
+import { audited, type Desk } from '../audit/audit-log.ts';
+import type { Bank } from '../bank.ts';
+import type { Tables } from '../db/tables.ts';
+import type { Handler } from '../http/handler.ts';
+
+export type PromotionRow = Tables['promotions'];
+type Content = Omit<PromotionRow, 'id' | 'state'>;
+
+export const promotions: Handler<'promotions'> = async ({ db, clock }) => {
+  const now = clock.now();
+
+  const running = await db
+    .selectFrom('promotions')
+    .select(['id', 'title', 'body', 'startsAt', 'endsAt'])
+    .where('state', '=', 'published')
+    .where('startsAt', '<=', now)
+    .where('endsAt', '>=', now)
+    .orderBy('startsAt', 'desc')
+    .execute();
+
+  return {
+    now: now.toISOString(),
+    promotions: running.map((row) => ({
+      ...row,
+      startsAt: row.startsAt.toISOString(),
+      endsAt: row.endsAt.toISOString(),
+    })),
+  };
+};
+
+export function allPromotions({ db }: Bank): Promise<PromotionRow[]> {
+  return db
+    .selectFrom('promotions')
+    .selectAll()
+    .orderBy('endsAt', 'desc')
+    .limit(limits.pageRows)
+    .execute();
+}
+
+export function findPromotion({ db }: Bank, id: string): Promise<PromotionRow> {
+  return db
+    .selectFrom('promotions')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+}
+
+/** Returns the id of the draft, which no customer sees until it is published. */
+export async function draftPromotion(desk: Desk, content: Content): Promise<string> {
+  const id = newId();
+
+  await audited(desk, async (transaction) => {
+    await transaction
+      .insertInto('promotions')
+      .values({ id, ...content, state: 'draft' })
+      .execute();
+    return { action: 'drafted a promotion', detail: content.title };
+  });
+
+  return id;
+}
+
+export function changePromotion(
+  desk: Desk,
+  id: string,
+  change: Content | { state: 'published' | 'ended' },
+): Promise<void> {
+  return audited(desk, async (transaction) => {
+    const { title } = await transaction
+      .updateTable('promotions')
+      .set(change)
+      .where('id', '=', id)
+      .returning('title')
+      .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+
+    return { action: `${'state' in change ? change.state : 'edited'} a promotion`, detail: title };
+  });
+}
