@@ -1,5 +1,6 @@
 import { becomeOperator } from './support/back-office.ts';
 import { expect, test } from './support/fixtures.ts';
+import { restartInAirplaneMode, untilCached } from './support/offline.ts';
 import { openSandbox } from './support/sandbox.ts';
 
 test('1. New user completes onboarding', async ({ page, bank }) => {
@@ -137,6 +138,33 @@ test('9. Linked pot cannot be deleted', async ({ app, anna }) => {
   await app.choose('Link another pot', 'Main');
   await app.sheet().getByRole('button', { name: 'Delete pot' }).click();
   await expect(app.pot('')).toHaveText(['Main€0.00']);
+});
+
+test('10. Interest cap', async ({ page, bank, anna }) => {
+  await bank.payIn(anna, { amountCents: 2_000_000_00 });
+  const { app, panel } = await openSandbox(page, bank);
+  await app.enterAs(anna);
+
+  await panel('Clock').getByRole('button', { name: 'Run the night' }).click();
+  await app.openTab('Profile');
+  await app.row('0.25% a year').click();
+  await app.row('€6.84').click();
+
+  await expect(app.text('€1,000,000.00 at 0.25%')).toBeVisible();
+  await expect(app.text('€6.84931')).toHaveCount(3);
+});
+
+test('11. Offline mode', async ({ page, app, bank, anna }) => {
+  await bank.fillPots(anna, { Main: 70_00, Holiday: 30_00 });
+  await app.enterAs(anna);
+  await untilCached(page, 'Holiday');
+
+  await restartInAirplaneMode(page);
+  await app.typeDigits();
+
+  await expect(app.text(/offline · last updated .*\d\d:\d\d$/u)).toBeVisible();
+  await expect(app.pot('')).toHaveText(['Main€70.00', 'Holiday€30.00']);
+  await expect(app.button('Pay')).toBeDisabled();
 });
 
 test('12. Duplicate submission', async ({ page, app, bank, anna }) => {

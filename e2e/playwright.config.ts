@@ -14,7 +14,7 @@ export default defineConfig({
   workers: 3,
   forbidOnly: true,
   timeout: 180_000,
-  expect: { timeout: 20_000 },
+  expect: { timeout: 20_000, toPass: { timeout: 30_000 } },
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },

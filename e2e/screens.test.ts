@@ -52,6 +52,23 @@ async function liveALittle(bank: TestBank, anna: TestCustomer, look: (typeof LOO
   await bank.finishDueWork();
 }
 
+async function letMonthsPass(bank: TestBank, anna: TestCustomer) {
+  for (let month = 0; month < 4; month += 1) {
+    await bank.advanceBy(31 * 24 * 60 * 60_000);
+    await bank.payIn(anna, { amountCents: 1800_00, description: 'Salary' });
+  }
+
+  const operator = await bank.signedInOperator();
+  const nextYear = new Date(bank.now()).getUTCFullYear() + 1;
+  await operator.scheduleRate('0.5', `${nextYear}-02-01`);
+  await operator.publishPromotion({
+    title: 'Spring bonus',
+    body: 'Reach the target of a pot, and we add €10.',
+    startsAt: '2027-01-01T00:00',
+    endsAt: `${nextYear}-06-01T00:00`,
+  });
+}
+
 for (const look of LOOKS) {
   const { language, colorScheme, width, height } = look;
   const texts = <Name extends keyof typeof namespaces>(
@@ -187,6 +204,29 @@ for (const look of LOOKS) {
       await see('ideal', app.button(ideal.cancel));
     });
 
+    test('Profile is accessible', async ({ app, bank, anna }) => {
+      const [profile, interest] = [texts('profile'), texts('interest')];
+      await liveALittle(bank, anna, look);
+      await letMonthsPass(bank, anna);
+      await app.enterAs(anna);
+
+      await app.openTab(ui.tabs.Profile);
+      await see('profile', app.text('Spring bonus'));
+      await app.button(auth.logOut.action).scrollIntoViewIfNeeded();
+      await see('profile-end', app.text(profile.comingSoon.title));
+
+      await app.row(interest.title).click();
+      await see('interest', app.row(interest.month.paid));
+      await app.row(interest.month.paid).first().click();
+      await see('interest-month', app.text(interest.month.byPot));
+      await app.tap(ui.back, ui.back);
+
+      await app.row(profile.personalDetails).click();
+      await see('personal-details', app.text(anna.email));
+      await app.tap(profile.changeContact);
+      await see('change-contact', app.field(onboarding.fields.city));
+    });
+
     test('paying is accessible', async ({ app, bank, anna }) => {
       await liveALittle(bank, anna, look);
       await app.enterAs(anna);
@@ -196,8 +236,6 @@ for (const look of LOOKS) {
       await app.row('Bakkerij').click();
       await see('transaction', app.alert(''));
       await app.tap(ui.back);
-      await app.openTab(ui.tabs.Profile);
-      await see('profile', app.text(anna.email));
       await app.openTab(ui.tabs.Pay);
       await see('pay', app.row(payments.transfer.text));
 
@@ -238,6 +276,13 @@ for (const colorScheme of ['light', 'dark'] as const) {
     test('the sandbox and the back office are accessible', async ({ page, bank, anna }) => {
       const see = (name: string, sign: Locator) => inspect(`desktop-${colorScheme}/${name}`, sign);
       await liveALittle(bank, anna, LOOKS[0]);
+      await bank.otherBank.tellPots({
+        id: 'sct-1',
+        state: 'incoming',
+        amountCents: 12_00,
+        payeeIban: 'NL82POTS9285523916',
+      });
+      await letMonthsPass(bank, anna);
       await anna.activeCard();
       await bank.authoriseCard(anna, { amountCents: 90_00, merchantName: 'Hotel Zeezicht' });
       await bank.shop.placeOrder({ amountCents: 34_95 });
@@ -250,6 +295,32 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await see('identity-queue', office.getByRole('table'));
       await office.getByRole('link', { name: 'Zoë' }).click();
       await see('identity-case', office.getByAltText('Selfie'));
+
+      const tour = [
+        'Customers',
+        'Anna de Vries',
+        'Exceptions',
+        'Unreturnable transfer',
+        'Promotions',
+        'Spring bonus',
+        'Books',
+        'Operators',
+        'Audit log',
+        'Rate',
+      ];
+      for (const name of tour) {
+        await office.getByRole('link', { name }).click();
+        await see(
+          name.toLowerCase().replaceAll(' ', '-'),
+          office.getByRole('heading', { name, level: 1 }),
+        );
+      }
+
+      await office.getByLabel('Percent a year').fill('0,75');
+      await office.getByLabel('First day').fill('2099-01-01');
+      await office.getByRole('button', { name: 'Preview' }).click();
+      await see('rate-preview', office.getByText('With the change'));
+
       await office.getByRole('button', { name: 'Sign out' }).click();
       await see('sign-in', office.getByLabel('Password'));
     });

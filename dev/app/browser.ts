@@ -41,7 +41,7 @@ export const browser: Device = {
 
   openSettings() {
     void openSystemDialog(
-      'A phone would open its settings. Here, allow the camera in the address bar.',
+      'A phone would open its settings. A browser has them in its address bar.',
       ['OK'],
     );
   },
@@ -58,6 +58,15 @@ export const browser: Device = {
     takeLink();
     addEventListener('hashchange', takeLink);
     return () => removeEventListener('hashchange', takeLink);
+  },
+
+  async askForPushToken() {
+    const answer = await openSystemDialog('Allow Pots to send you notifications?', [
+      'Allow',
+      'Deny',
+    ]);
+
+    return answer === 'Allow' ? { token: crypto.randomUUID(), platform: 'android' } : null;
   },
 
   hideInAppSwitcher() {},

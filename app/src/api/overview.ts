@@ -1,46 +1,87 @@
-import { NoAnswer, type Overview, type Pot, type Receipt } from '@pots/contract';
+import { dayOf, NoAnswer, type Day, type Overview, type Pot, type Receipt } from '@pots/contract';
 import {
   onlineManager,
   useQuery,
   type QueryClient,
-  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { createContext, use, useEffect, useRef, useSyncExternalStore } from 'react';
+import { createContext, use, useSyncExternalStore } from 'react';
 import { useSession } from '../session/use-session.ts';
+import { useClock } from '../ui/use-clock.ts';
+import { useHasLasted } from '../ui/use-has-lasted.ts';
+import { useOnChange } from '../ui/use-on-change.ts';
 import { refreshTransactions, rememberTransaction } from './transactions.ts';
 
 const OVERVIEW = ['overview'];
 const HEARTBEAT_MS = 3000;
+const PATIENCE_MS = 5000;
 
-function useOverviewQuery(options: Partial<UseQueryOptions<Overview>>): UseQueryResult<Overview> {
-  const { api } = useSession();
-
-  return useQuery({ queryKey: OVERVIEW, queryFn: () => api.overview(), ...options });
+interface LiveOverview {
+  query: UseQueryResult<Overview>;
+  isOffline: boolean;
 }
 
-/** Polls one small request, and reloads transactions only when that says they have changed. */
-export function useLiveOverview(): UseQueryResult<Overview> {
-  const { queryClient } = useSession();
-  const overview = useOverviewQuery({ refetchInterval: HEARTBEAT_MS });
-  const revision = overview.data?.revision;
-  const lastRevision = useRef(revision);
+/** Polls one small request, and reloads the rest only when that says something has changed. */
+export function useLiveOverview(): LiveOverview {
+  const { api, queryClient } = useSession();
+  const query = useQuery({
+    queryKey: OVERVIEW,
+    queryFn: () => api.overview(),
+    refetchInterval: HEARTBEAT_MS,
+  });
 
-  useEffect(() => {
-    if (lastRevision.current !== revision) refreshTransactions(queryClient);
-    lastRevision.current = revision;
-  }, [queryClient, revision]);
+  const hasNetwork = useSyncExternalStore(subscribeToNetwork, () => onlineManager.isOnline());
+  const isOverdue = useHasLasted(query.isFetching, PATIENCE_MS);
+  // A server that does not answer counts as being offline.
+  const isOffline = !hasNetwork || isOverdue || query.error instanceof NoAnswer;
 
-  return overview;
+  const { revision, accruedMilliCents, today } = query.data ?? {};
+  useOnChange(revision, () => refreshTransactions(queryClient));
+  useOnChange(`${today} ${accruedMilliCents}`, () =>
+    queryClient.invalidateQueries({ queryKey: ['interest'] }),
+  );
+  useOnChange(
+    isOffline,
+    () =>
+      isOffline ||
+      queryClient.invalidateQueries({ predicate: ({ state }) => state.error !== null }),
+  );
+
+  return { query, isOffline };
 }
 
-export const AccountContext = createContext<Overview | undefined>(undefined);
+function subscribeToNetwork(onChange: () => void): () => void {
+  return onlineManager.subscribe(onChange);
+}
+
+interface Live {
+  account: Overview;
+  isOffline: boolean;
+}
+
+export const LiveContext = createContext<Live | undefined>(undefined);
+
+function useLive(): Live {
+  const live = use(LiveContext);
+  if (!live) throw new Error('There is no LiveAccount above this component');
+
+  return live;
+}
 
 export function useAccount(): Overview {
-  const account = use(AccountContext);
-  if (!account) throw new Error('There is no LiveAccount above this component');
+  return useLive().account;
+}
 
-  return account;
+export function useIsOffline(): boolean {
+  return useLive().isOffline;
+}
+
+/** The bank's day, or the phone's where the bank has not been heard from since. */
+export function useToday(): Day {
+  const { today } = useAccount();
+  const phoneToday = useClock(dayOf);
+
+  return phoneToday > today ? phoneToday : today;
 }
 
 /** The pot; or Main, where none is named or it has been deleted. */
@@ -49,17 +90,6 @@ export function potOrMain({ pots }: Overview, potId: string | undefined): Pot {
   if (!pot) throw new Error('The account has no main pot');
 
   return pot;
-}
-
-const subscribeToNetwork = (onChange: () => void): (() => void) =>
-  onlineManager.subscribe(onChange);
-
-/** A server that does not answer counts as being offline. */
-export function useIsOffline(): boolean {
-  const hasNetwork = useSyncExternalStore(subscribeToNetwork, () => onlineManager.isOnline());
-  const { error } = useOverviewQuery({ enabled: false });
-
-  return !hasNetwork || error instanceof NoAnswer;
 }
 
 export function refreshOverview(queryClient: QueryClient): Promise<void> {

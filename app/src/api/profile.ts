@@ -1,4 +1,4 @@
-import type { Client, Profile } from '@pots/contract';
+import type { Client, Language, Profile } from '@pots/contract';
 import {
   useMutation,
   useQuery,
@@ -33,5 +33,16 @@ export function useProfileChange<Variables = void>(
     onSuccess: (profile) => queryClient.setQueryData(PROFILE, profile),
     // The request may have worked, with only its reply lost.
     onError: () => void queryClient.invalidateQueries({ queryKey: PROFILE }),
+  });
+}
+
+/** Keeps e-mails in the app's language. A query, so that it is tried again once back online. */
+export function useMailLanguage(language: Language): void {
+  const { api } = useSession();
+
+  useQuery({
+    queryKey: ['language', language],
+    queryFn: () => api.setLanguage({ language }),
+    refetchOnWindowFocus: false,
   });
 }

@@ -8,6 +8,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useSession } from '../session/use-session.ts';
 
 const TRANSACTIONS = 'transactions';
@@ -18,11 +19,13 @@ export type TransactionFilter = Pick<Input<'listTransactions'>, 'potId' | 'type'
 
 export type Happening = Transaction | Decline;
 
+function newestFirst(a: Happening, b: Happening): number {
+  return Date.parse(b.createdAt) - Date.parse(a.createdAt);
+}
+
 function joinPages({ pages }: { pages: Output<'listTransactions'>[] }): Happening[] {
   return pages.flatMap(({ transactions, declines }) =>
-    [...declines, ...transactions].sort(
-      (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
-    ),
+    [...declines, ...transactions].sort(newestFirst),
   );
 }
 
@@ -39,6 +42,26 @@ export function useTransactions(filter: TransactionFilter): UseInfiniteQueryResu
     staleTime: Infinity,
     refetchInterval: ({ state }) => state.error !== null && RETRY_MS,
   });
+}
+
+/** A filtered list that cannot be loaded is made up from the whole list, which is always kept fresh. */
+export function useBestKnown(
+  { data: own, isSuccess }: UseInfiniteQueryResult<Happening[]>,
+  { potId, type }: TransactionFilter,
+): Happening[] {
+  const all = useTransactions({}).data;
+
+  return useMemo(() => {
+    if (isSuccess) return own;
+
+    const matching = (all ?? []).filter(
+      (one) =>
+        (!potId || one.potId === potId) && (!type || type === ('type' in one ? one.type : 'card')),
+    );
+    const byId = new Map([...(own ?? []), ...matching].map((one) => [one.id, one]));
+
+    return [...byId.values()].sort(newestFirst);
+  }, [all, own, isSuccess, potId, type]);
 }
 
 export function useTransaction(transactionId: string | undefined): UseQueryResult<Transaction> {

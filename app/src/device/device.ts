@@ -1,4 +1,4 @@
-import type { PhotoKind } from '@pots/contract';
+import type { Input, PhotoKind } from '@pots/contract';
 import type { ComponentType } from 'react';
 
 export interface KeyValueStore {
@@ -45,6 +45,8 @@ export interface Device {
   /** Reports the link that started the app, and each later one. Returns how to stop listening. */
   onLink(listener: (url: string) => void): () => void;
 
+  /** Null where the owner does not allow notifications. */
+  askForPushToken(): Promise<Input<'registerDevice'> | null>;
   hideInAppSwitcher(): void;
   buzz(feeling: 'success' | 'error'): void;
 }

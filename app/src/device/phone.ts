@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import * as Linking from 'expo-linking';
+import * as Notifications from 'expo-notifications';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
@@ -40,6 +41,20 @@ export const phone: Device = {
   async openCheckout(url, returnUrl) {
     // Ephemeral, so that iOS does not ask whether Pots may "sign in" with the provider.
     await openAuthSessionAsync(url, returnUrl, { preferEphemeralSession: true });
+  },
+
+  async askForPushToken() {
+    // Android 13 asks for permission only once a channel exists.
+    await Notifications.setNotificationChannelAsync('account', {
+      name: 'Pots',
+      importance: Notifications.AndroidImportance.DEFAULT,
+    });
+
+    const { granted } = await Notifications.requestPermissionsAsync();
+    if (!granted) return null;
+
+    const token = await Notifications.getDevicePushTokenAsync();
+    return { token: String(token.data), platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   },
 
   hideInAppSwitcher() {

@@ -10,7 +10,10 @@ export interface Format {
   roundMoney: (cents: number) => string;
   /** As someone would type it into a field. */
   typedMoney: (cents: number) => string;
+  exactMoney: (milliCents: number) => string;
   percent: (decimal: string) => string;
+  month: (day: Day) => string;
+  shortMonth: (day: Day) => string;
   date: (day: Day) => string;
   weekdayAndDate: (day: Day) => string;
   time: (instant: Date) => string;
@@ -25,11 +28,22 @@ function createFormat(language: Language, locale: string, decimalMark: string): 
     minimumFractionDigits: 0,
     maximumFractionDigits: 0,
   });
+  const precise = new Intl.NumberFormat(locale, {
+    ...euros,
+    minimumFractionDigits: 5,
+    maximumFractionDigits: 5,
+  });
   const rate = new Intl.NumberFormat(locale, { minimumFractionDigits: 2 });
 
   const dayAndMonth = { day: 'numeric', month: 'long', timeZone: 'UTC' } as const;
   const date = new Intl.DateTimeFormat(locale, { ...dayAndMonth, year: 'numeric' });
   const weekday = new Intl.DateTimeFormat(locale, { ...dayAndMonth, weekday: 'long' });
+  const month = new Intl.DateTimeFormat(locale, {
+    month: 'long',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
+  const shortMonth = new Intl.DateTimeFormat(locale, { month: 'short', timeZone: 'UTC' });
   const time = new Intl.DateTimeFormat(locale, {
     hour: '2-digit',
     minute: '2-digit',
@@ -44,10 +58,17 @@ function createFormat(language: Language, locale: string, decimalMark: string): 
     roundMoney: (cents) => (cents % 100 === 0 ? whole : exact).format(cents / 100),
     typedMoney: (cents) => centsToDecimal(cents).replace('.00', '').replace('.', decimalMark),
     percent: (decimal) => `${rate.format(Number(decimal))}%`,
+    exactMoney: (milliCents) => precise.format(milliCents / 100_000),
+    month: (day) => capitalised(month.format(new Date(day))),
+    shortMonth: (day) => shortMonth.format(new Date(day)),
     date: (day) => date.format(new Date(day)),
-    weekdayAndDate: (day) => weekday.format(new Date(day)),
+    weekdayAndDate: (day) => capitalised(weekday.format(new Date(day))),
     time: (instant) => time.format(instant),
   };
+}
+
+function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 const formats = { en: createFormat('en', 'en-GB', '.'), nl: createFormat('nl', 'nl-NL', ',') };

@@ -1,6 +1,8 @@
 import { languages, type Language } from '@pots/contract';
 import { getLocales } from 'expo-localization';
 import { createInstance, type i18n as I18n, type ResourceLanguage } from 'i18next';
+import { useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { namespaces } from './resources.ts';
 
 /** The first of the phone's languages that we speak, or English. */
@@ -31,4 +33,14 @@ export function createI18n(): I18n {
   });
 
   return i18n;
+}
+
+/** Shows the app in the chosen language, or else in the phone's. */
+export function useLanguage(chosen: Language | null): void {
+  const { i18n } = useTranslation();
+
+  useLayoutEffect(() => {
+    const language = chosen ?? phoneLanguage();
+    if (i18n.language !== language) void i18n.changeLanguage(language);
+  }, [i18n, chosen]);
 }

@@ -3,6 +3,7 @@ import * as auth from '../features/auth/texts.ts';
 import * as camera from '../features/camera/texts.ts';
 import * as cards from '../features/cards/texts.ts';
 import * as ideal from '../features/ideal/texts.ts';
+import * as interest from '../features/interest/texts.ts';
 import * as terms from '../features/onboarding/terms.ts';
 import * as onboarding from '../features/onboarding/texts.ts';
 import * as passcode from '../features/passcode/texts.ts';
@@ -22,6 +23,7 @@ export const namespaces = {
   cards,
   errors,
   ideal,
+  interest,
   onboarding,
   passcode,
   payments,

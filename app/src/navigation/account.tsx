@@ -5,10 +5,15 @@ import { OrderCardScreen } from '../features/cards/order-card-screen.tsx';
 import { RepayScreen } from '../features/cards/repay-screen.tsx';
 import { IdealPaymentScreen } from '../features/ideal/ideal-payment-screen.tsx';
 import { ScanScreen } from '../features/ideal/scan-screen.tsx';
+import { InterestMonthScreen } from '../features/interest/interest-month-screen.tsx';
+import { InterestScreen } from '../features/interest/interest-screen.tsx';
+import { ChangePasscodeScreen } from '../features/passcode/change-passcode-screen.tsx';
 import { PaymentResultScreen } from '../features/payments/payment-result-screen.tsx';
 import { EditPotScreen } from '../features/pots/edit-pot-screen.tsx';
 import { MoveScreen } from '../features/pots/move-screen.tsx';
 import { PotScreen } from '../features/pots/pot-screen.tsx';
+import { ChangeContactScreen } from '../features/profile/change-contact-screen.tsx';
+import { PersonalDetailsScreen } from '../features/profile/personal-details-screen.tsx';
 import { AddMoneyScreen } from '../features/topups/add-money-screen.tsx';
 import { TopupResultScreen } from '../features/topups/topup-result-screen.tsx';
 import { TopupScreen } from '../features/topups/topup-screen.tsx';
@@ -41,6 +46,11 @@ export function Account(): ReactNode {
         <Route name="ActivateCard" component={ActivateCardScreen} options={FROM_BELOW} />
         <Route name="Repay" component={RepayScreen} options={FROM_BELOW} />
         <Route name="Transaction" component={TransactionScreen} />
+        <Route name="PersonalDetails" component={PersonalDetailsScreen} />
+        <Route name="ChangeContact" component={ChangeContactScreen} />
+        <Route name="ChangePasscode" component={ChangePasscodeScreen} />
+        <Route name="Interest" component={InterestScreen} />
+        <Route name="InterestMonth" component={InterestMonthScreen} />
       </Navigator>
     </LiveAccount>
   );

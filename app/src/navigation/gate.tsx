@@ -5,6 +5,7 @@ import {
   type BiometricsOffer,
 } from '../features/passcode/biometrics-offer-screen.tsx';
 import { SetPasscodeScreen } from '../features/passcode/set-passcode-screen.tsx';
+import { useLanguage } from '../i18n/i18n.ts';
 import { useSecrets } from '../session/use-session.ts';
 import { Account } from './account.tsx';
 import { Applying } from './applying.tsx';
@@ -16,6 +17,8 @@ export function Gate(): ReactNode {
   const hasPasscode = useSecrets(({ passcodeVerifier }) => passcodeVerifier !== null);
   const [hadPasscodeAtStart] = useState(hasPasscode);
   const [offer, setOffer] = useState<BiometricsOffer>();
+
+  useLanguage(useSecrets(({ language }) => language));
 
   if (!isSignedIn) return <SignedOut />;
   if (!hasPasscode) return <Applying whenApproved={<SetPasscodeScreen onOffer={setOffer} />} />;

@@ -1,8 +1,12 @@
-import { dayOf } from '@pots/contract';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { dayOf, monthOf } from '@pots/contract';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AccountContext, useIsOffline, useLiveOverview } from '../api/overview.ts';
+import { useInterest, useInterestMonth } from '../api/interest.ts';
+import { LiveContext, useAccount, useLiveOverview, useToday } from '../api/overview.ts';
+import { useMailLanguage, useProfile } from '../api/profile.ts';
+import { useRunningPromotions } from '../api/promotions.ts';
+import { useTransactions } from '../api/transactions.ts';
 import { LogOutButton } from '../features/auth/log-out-button.tsx';
 import { useFormat } from '../i18n/format.ts';
 import { Icon } from '../ui/icon.tsx';
@@ -12,30 +16,46 @@ import { Screen, useEdges } from '../ui/screen.tsx';
 import { Inline } from '../ui/stack.tsx';
 import { Text } from '../ui/text.tsx';
 import { size, useColours } from '../ui/theme.ts';
-import { useToday } from '../ui/use-now.ts';
 
 /** Loads the account once for all screens, keeps it fresh, and says so when it cannot. */
 export function LiveAccount({ children }: PropsWithChildren): ReactNode {
-  const overview = useLiveOverview();
-  const isOffline = useIsOffline();
-  const insets = useSafeAreaInsets();
+  const { query, isOffline } = useLiveOverview();
+  const account = query.data;
+  const live = useMemo(() => account && { account, isOffline }, [account, isOffline]);
 
-  if (!overview.data) {
+  const insets = useSafeAreaInsets();
+  const insetsBelowBanner = useMemo(() => ({ ...insets, top: 0 }), [insets]);
+
+  if (!live) {
     return (
-      <Screen footer={overview.errorUpdateCount > 0 && <LogOutButton />}>
-        <NotLoaded query={overview} />
+      <Screen footer={query.errorUpdateCount > 0 && <LogOutButton />}>
+        <NotLoaded query={query} />
       </Screen>
     );
   }
 
   return (
-    <AccountContext value={overview.data}>
-      {isOffline && <OfflineBanner updatedAt={new Date(overview.dataUpdatedAt)} />}
-      <SafeAreaInsetsContext value={isOffline ? { ...insets, top: 0 } : insets}>
+    <LiveContext value={live}>
+      <InTheBackground />
+      {isOffline && <OfflineBanner updatedAt={new Date(query.dataUpdatedAt)} />}
+      <SafeAreaInsetsContext value={isOffline ? insetsBelowBanner : insets}>
         {children}
       </SafeAreaInsetsContext>
-    </AccountContext>
+    </LiveContext>
   );
+}
+
+/** Loads what the other screens show, so that it is there offline even if they were never opened. */
+function InTheBackground(): ReactNode {
+  useTransactions({});
+  useProfile();
+  useInterest();
+  useInterestMonth(monthOf(useAccount().today));
+  useRunningPromotions({ isLive: false });
+
+  useMailLanguage(useFormat().language);
+
+  return null;
 }
 
 function OfflineBanner({ updatedAt }: { updatedAt: Date }): ReactNode {

@@ -1,4 +1,4 @@
-import type { IdealRequest, Input, PhotoKind } from '@pots/contract';
+import type { Day, IdealRequest, Input, PhotoKind } from '@pots/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Sent } from '../api/money-actions.ts';
@@ -33,6 +33,11 @@ export type Routes = {
   OrderCard: undefined;
   ActivateCard: { cardId: string };
   Repay: undefined;
+  PersonalDetails: undefined;
+  ChangeContact: undefined;
+  ChangePasscode: undefined;
+  Interest: undefined;
+  InterestMonth: { month: Day };
   Transaction: { transactionId: string };
 };
 

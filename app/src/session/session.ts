@@ -2,6 +2,7 @@ import { createClient, type Client, type Tokens } from '@pots/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import { createQueryClient } from '../api/query-client.ts';
 import type { Device } from '../device/device.ts';
+import { keepForOffline } from './offline-cache.ts';
 import { openVault, type Vault } from './vault.ts';
 
 export type Ending = 'loggedOut' | 'forgotPasscode' | 'tooManyTries' | 'signedOutByBank';
@@ -31,7 +32,7 @@ export async function openSession(options: SessionOptions): Promise<Session> {
 
   const vault = await openVault(device);
   const queryClient = createQueryClient();
-  let hasEnded = false;
+  const wipeCache = await keepForOffline(queryClient, device.storage, vault);
 
   const api = createClient(apiUrl, {
     tokens: () => tokensOf(vault),
@@ -40,15 +41,15 @@ export async function openSession(options: SessionOptions): Promise<Session> {
   });
 
   function end(ending: Ending): void {
-    if (hasEnded) return;
-    hasEnded = true;
+    if (!vault.isOpen()) return;
 
     // Logging out works offline too: the server then keeps a phone whose tokens are gone.
     const { tokens } = vault.store.getState();
     if (tokens) api.logOut({ refreshToken: tokens.refreshToken }).catch(() => {});
 
     queryClient.clear();
-    onEnd(vault.destroy().then(() => openSession({ ...options, lastEnding: ending })));
+    const wiped = vault.destroy().then(wipeCache);
+    onEnd(wiped.then(() => openSession({ ...options, lastEnding: ending })));
   }
 
   return { device, vault, api, queryClient, lastEnding, end };

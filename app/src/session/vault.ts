@@ -1,4 +1,4 @@
-import type { Tokens } from '@pots/contract';
+import type { Language, Tokens } from '@pots/contract';
 import { createStore, type StoreApi } from 'zustand';
 import type { BiometricKind, Device } from '../device/device.ts';
 
@@ -18,9 +18,15 @@ export interface Secrets {
   application: Record<string, string> | null;
   passcodeSecret: string | null;
   passcodeVerifier: string | null;
+  /** A change of passcode that the server may or may not have made. */
+  newPasscode: { verifier: string; idempotencyKey: string } | null;
   wrongPasscodes: number;
   biometrics: BiometricKind | null;
   unanswered: Unanswered[];
+  cacheKey: string | null;
+  /** Null follows the phone. */
+  language: Language | null;
+  hasNotifications: boolean;
 }
 
 const EMPTY: Secrets = {
@@ -29,9 +35,13 @@ const EMPTY: Secrets = {
   application: null,
   passcodeSecret: null,
   passcodeVerifier: null,
+  newPasscode: null,
   wrongPasscodes: 0,
   biometrics: null,
   unanswered: [],
+  cacheKey: null,
+  language: null,
+  hasNotifications: false,
 };
 
 const INSTALLED_MARK = 'installed';
@@ -43,6 +53,7 @@ export interface Vault {
   save(change: Partial<Secrets>): Promise<void>;
   /** Afterwards it saves nothing, so a late reply cannot leave anything for the next person. */
   destroy(): Promise<void>;
+  isOpen(): boolean;
 }
 
 export async function openVault(device: Device): Promise<Vault> {
@@ -60,6 +71,7 @@ export async function openVault(device: Device): Promise<Vault> {
 
   return {
     store,
+    isOpen: () => !isDestroyed,
 
     async save(change) {
       if (isDestroyed) return;

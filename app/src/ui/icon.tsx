@@ -1,6 +1,8 @@
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -16,6 +18,7 @@ import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Languages from 'lucide-react-native/icons/languages';
 import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -24,6 +27,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Snowflake from 'lucide-react-native/icons/snowflake';
@@ -77,6 +81,10 @@ const icons = {
   freeze: Snowflake,
   lost: ShieldAlert,
   qr: QrCode,
+  notifications: Bell,
+  language: Languages,
+  directDebits: ReceiptEuro,
+  periodic: CalendarSync,
 };
 
 export type IconName = keyof typeof icons;

@@ -1,3 +1,4 @@
+import { searchKey } from '@pots/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from './card.tsx';
@@ -44,7 +45,7 @@ function OptionSheet<Value>({
   const [search, setSearch] = useState('');
 
   const isSearchable = options.length >= SEARCHABLE_FROM;
-  const matches = options.filter((option) => plain(option.title).includes(plain(search)));
+  const matches = options.filter((option) => searchKey(option.title).includes(searchKey(search)));
 
   return (
     <Sheet title={title} onClose={onClose} isTall={isSearchable}>
@@ -80,9 +81,4 @@ function OptionSheet<Value>({
       )}
     </Sheet>
   );
-}
-
-/** Without case and accents. */
-function plain(text: string): string {
-  return text.trim().toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
 }

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, type RowProps } from './row.tsx';
-import { useColours } from './theme.ts';
+import { size, useColours } from './theme.ts';
 
 interface Props extends Omit<RowProps, 'trailing' | 'onPress'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
+  /** Why it did not flip. */
+  problem?: ReactNode;
 }
 
 /** Not the system's switch, which flips at once: this one shows only what has really happened. */
-export function SwitchRow({ isOn, onChange, ...row }: Props): ReactNode {
+export function SwitchRow({ isOn, onChange, problem, ...row }: Props): ReactNode {
   const { accent, outline, surface } = useColours();
 
   const toggle = (
@@ -19,13 +21,16 @@ export function SwitchRow({ isOn, onChange, ...row }: Props): ReactNode {
   );
 
   return (
-    <Row
-      {...row}
-      role="switch"
-      aria-checked={isOn}
-      trailing={toggle}
-      onPress={() => onChange(!isOn)}
-    />
+    <>
+      <Row
+        {...row}
+        role="switch"
+        aria-checked={isOn}
+        trailing={toggle}
+        onPress={() => onChange(!isOn)}
+      />
+      {problem && <View style={{ paddingBottom: size.gap }}>{problem}</View>}
+    </>
   );
 }
 

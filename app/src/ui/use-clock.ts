@@ -1,20 +1,13 @@
-import { dayOf, type Day } from '@pots/contract';
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 
-const TICK_MS = 30_000;
+const TICK_MS = 5000;
 
-/** The time, to half a minute. */
-function useNow(): Date {
-  const [now, setNow] = useState(() => new Date());
-
-  useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), TICK_MS);
-    return () => clearInterval(timer);
-  }, []);
-
-  return now;
+function everyTick(check: () => void): () => void {
+  const timer = setInterval(check, TICK_MS);
+  return () => clearInterval(timer);
 }
 
-export function useToday(): Day {
-  return dayOf(useNow());
+/** Something that follows from the time. Its component is drawn again only when that changes. */
+export function useClock<Reading extends string | number>(read: (now: Date) => Reading): Reading {
+  return useSyncExternalStore(everyTick, () => read(new Date()));
 }

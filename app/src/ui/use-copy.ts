@@ -1,16 +1,13 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useHasLasted } from './use-has-lasted.ts';
 
 const CONFIRMATION_MS = 2500;
 
 /** Copies text, and says for a moment that it has. */
 export function useCopy(text: string): { copy: () => Promise<void>; isCopied: boolean } {
   const [isCopied, setIsCopied] = useState(false);
-
-  useEffect(() => {
-    const timer = isCopied ? setTimeout(() => setIsCopied(false), CONFIRMATION_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [isCopied]);
+  if (useHasLasted(isCopied, CONFIRMATION_MS) && isCopied) setIsCopied(false);
 
   return { isCopied, copy: async () => setIsCopied(await setStringAsync(text)) };
 }

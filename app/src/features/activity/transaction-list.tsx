@@ -3,13 +3,18 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTransactions, type Happening, type TransactionFilter } from '../../api/transactions.ts';
+import { useToday } from '../../api/overview.ts';
+import {
+  useBestKnown,
+  useTransactions,
+  type Happening,
+  type TransactionFilter,
+} from '../../api/transactions.ts';
 import { useFormat } from '../../i18n/format.ts';
 import { NotLoaded, Skeleton } from '../../ui/loaded.tsx';
 import { useEdges } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { size, useColours } from '../../ui/theme.ts';
-import { useToday } from '../../ui/use-now.ts';
 import { DeclineRow } from '../cards/decline-row.tsx';
 import { TransactionRow } from './transaction-row.tsx';
 import type { Viewpoint } from './wording.ts';
@@ -33,7 +38,8 @@ interface Props {
 export function TransactionList({ filter, header, whenEmpty }: Props): ReactNode {
   const query = useTransactions(filter);
   const viewpoint = filter.potId ? 'pot' : 'account';
-  const items = useMemo(() => toItems(query.data ?? [], viewpoint), [query.data, viewpoint]);
+  const happenings = useBestKnown(query, filter);
+  const items = useMemo(() => toItems(happenings, viewpoint), [happenings, viewpoint]);
 
   // Not during a reload, which the next page would cancel, leaving the newest rows out.
   const [endSeenAt, setEndSeenAt] = useState<number>();
@@ -57,9 +63,9 @@ export function TransactionList({ filter, header, whenEmpty }: Props): ReactNode
       ListHeaderComponent={header}
       ListFooterComponent={
         <View style={[styles.footer, { paddingBottom: useEdges().bottom }]}>
-          {query.data?.length === 0 && whenEmpty}
+          {items.length === 0 && (query.data ? whenEmpty : <NotLoaded query={query} />)}
           {query.isFetchingNextPage && <Skeleton rows={2} />}
-          {(!query.data || query.isFetchNextPageError) && <NotLoaded query={query} />}
+          {query.isFetchNextPageError && <NotLoaded query={query} />}
         </View>
       }
     />
@@ -132,7 +138,7 @@ function DayHeading({ day }: { day: Day }): ReactNode {
 
   return (
     <Text role="heading" variant="label" colour="muted" style={styles.day}>
-      {name.charAt(0).toUpperCase() + name.slice(1)}
+      {name}
     </Text>
   );
 }

@@ -9,7 +9,7 @@ import { useSession } from '../../session/use-session.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Row } from '../../ui/row.tsx';
 import { Text } from '../../ui/text.tsx';
-import { faceOf, kindOf, titleOf, type Viewpoint } from './wording.ts';
+import { faceOf, interestMonthOf, kindOf, titleOf, type Viewpoint } from './wording.ts';
 
 interface Props {
   transaction: Transaction;
@@ -18,15 +18,16 @@ interface Props {
 
 export function TransactionRow({ transaction, viewpoint }: Props): ReactNode {
   const { t } = useTranslation('activity');
-  const { money } = useFormat();
+  const { money, month } = useFormat();
   const { queryClient } = useSession();
   const navigation = useNavigation();
   const { type, state, potName, description, failureReason, owedCents } = transaction;
 
   const title = titleOf(t, transaction, viewpoint);
+  const earnedIn = interestMonthOf(transaction);
   const details = [
     state !== 'booked' && t(`state.${state}`),
-    description || kindOf(t, transaction),
+    earnedIn ? month(earnedIn) : description || kindOf(t, transaction),
     viewpoint === 'account' && type !== 'internal' && potName,
     owedCents > 0 && t('notCovered', { amount: money(owedCents) }),
   ];

@@ -1,16 +1,18 @@
 import { dayOf, formatIban, type Transaction } from '@pots/contract';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTransaction } from '../../api/transactions.ts';
 import { useFormat } from '../../i18n/format.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { Button } from '../../ui/button.tsx';
 import { Card, Fact } from '../../ui/card.tsx';
 import { Loaded } from '../../ui/loaded.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen, TopBar } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { PaymentSummary } from '../payments/payment-summary.tsx';
-import { faceOf, kindOf, titleOf, useSetback } from './wording.ts';
+import { faceOf, interestMonthOf, kindOf, titleOf, useSetback } from './wording.ts';
 
 export function TransactionScreen({ route }: ScreenProps<'Transaction'>): ReactNode {
   const { t } = useTranslation('activity');
@@ -25,6 +27,8 @@ export function TransactionScreen({ route }: ScreenProps<'Transaction'>): ReactN
 
 function Details({ transaction }: { transaction: Transaction }): ReactNode {
   const { t } = useTranslation('activity');
+  const interest = useTranslation('interest');
+  const navigation = useNavigation();
   const format = useFormat();
   const setback = useSetback(transaction);
   const {
@@ -39,6 +43,7 @@ function Details({ transaction }: { transaction: Transaction }): ReactNode {
     owedCents,
   } = transaction;
 
+  const month = interestMonthOf(transaction);
   const isMove = type === 'internal';
   const isSigned = !isMove && !setback;
   const createdAt = new Date(transaction.createdAt);
@@ -65,7 +70,7 @@ function Details({ transaction }: { transaction: Transaction }): ReactNode {
         {counterpartyIban ? (
           <Fact name={t('detail.iban')} value={formatIban(counterpartyIban)} />
         ) : null}
-        {description ? <Fact name={t('detail.description')} value={description} /> : null}
+        {description && !month ? <Fact name={t('detail.description')} value={description} /> : null}
         <Fact
           name={t('detail.createdAt')}
           value={`${format.date(createdDay)}, ${format.time(createdAt)}`}
@@ -74,6 +79,13 @@ function Details({ transaction }: { transaction: Transaction }): ReactNode {
           <Fact name={t('detail.bookedAt')} value={format.date(bookedDay)} />
         )}
       </Card>
+      {month && (
+        <Button
+          look="soft"
+          label={interest.t('month.open')}
+          onPress={() => navigation.navigate('InterestMonth', { month })}
+        />
+      )}
 
       <Text variant="caption" colour="muted" isCentred selectable>
         {t('detail.reference', { id })}

@@ -1,4 +1,4 @@
-import type { Transaction, TransactionType } from '@pots/contract';
+import { daySchema, type Day, type Transaction, type TransactionType } from '@pots/contract';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format.ts';
@@ -41,6 +41,11 @@ export function titleOf(
   if (viewpoint === 'pot') return t(isLeaving ? 'movedTo' : 'movedFrom', { pot: otherPotName });
 
   return isLeaving ? `${potName} → ${otherPotName}` : `${otherPotName} → ${potName}`;
+}
+
+/** The month that an interest payment is for, which its description names as "2027-01". */
+export function interestMonthOf({ type, description }: Transaction): Day | undefined {
+  return type === 'interest' ? daySchema.parse(`${description}-01`) : undefined;
 }
 
 /** Why a payment came to nothing, and where its money is. Undefined for any other transaction. */

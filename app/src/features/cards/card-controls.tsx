@@ -25,8 +25,6 @@ export function CardControls({ card }: { card: DebitCard }): ReactNode {
 
   return (
     <>
-      <ErrorNotice error={freeze.error} />
-
       <Card>
         <LinkPicker card={card}>
           {(open) => (
@@ -47,6 +45,7 @@ export function CardControls({ card }: { card: DebitCard }): ReactNode {
             isOn={card.state === 'frozen'}
             onChange={freeze.mutate}
             isDisabled={isOffline || freeze.isPending}
+            problem={freeze.error && <ErrorNotice error={freeze.error} />}
           />
         )}
         <Row

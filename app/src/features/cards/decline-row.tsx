@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sendMove } from '../../api/money-actions.ts';
-import { potOrMain, useAccount, useIsOffline } from '../../api/overview.ts';
+import { potOrMain, useAccount, useIsOffline, useToday } from '../../api/overview.ts';
 import { useCardChange } from '../../api/card.ts';
 import { useFormat } from '../../i18n/format.ts';
 import { useSession } from '../../session/use-session.ts';
@@ -15,7 +15,6 @@ import { Row } from '../../ui/row.tsx';
 import { Stack } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { size } from '../../ui/theme.ts';
-import { useToday } from '../../ui/use-now.ts';
 
 /** A declined payment with its cause. One of today also offers the tap that mends that cause. */
 export function DeclineRow({ decline }: { decline: Decline }): ReactNode {

@@ -5,6 +5,7 @@ import { v4 as newKey } from 'uuid';
 import { useCardChange } from '../../api/card.ts';
 import { useProfile } from '../../api/profile.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { Button } from '../../ui/button.tsx';
 import { Card, Fact } from '../../ui/card.tsx';
 import { Loaded } from '../../ui/loaded.tsx';
 import { ErrorNotice } from '../../ui/notice.tsx';
@@ -44,6 +45,11 @@ export function OrderCardScreen({ navigation }: ScreenProps<'OrderCard'>): React
           )
         }
       </Loaded>
+      <Button
+        look="plain"
+        label={t('moved')}
+        onPress={() => navigation.navigate('ChangeContact')}
+      />
     </Screen>
   );
 }

@@ -2,8 +2,8 @@ import type { Translation } from '../../i18n/translation.ts';
 
 export const en = {
   offer: {
-    title: 'A card that pays from any pot',
-    text: 'You choose the pot, and can switch at any moment. The card is free.',
+    title: 'One card for all your pots',
+    text: 'You choose which pot it pays from, and can switch at any moment. The card is free.',
   },
   blocked: {
     title: 'This card is blocked',
@@ -14,13 +14,14 @@ export const en = {
     title: 'Where we send it',
     text: 'Your card goes by post to your address.',
     name: 'Name on the card',
+    moved: 'This is no longer my address',
     confirm: 'Send it to this address',
   },
   onItsWay: { title: 'Your card is on its way', text: 'Activate it once it has arrived.' },
   activate: {
     action: 'Activate card',
     title: 'Has your card arrived?',
-    text: 'Type the last four digits of the long number on it.',
+    text: 'Type the last four digits of its number.',
     last4: 'Last four digits',
   },
   pin: {
@@ -62,7 +63,7 @@ export const en = {
   mend: { move: 'Move {{amount}} from {{pot}}', unfreeze: 'Unfreeze card' },
   debt: {
     title: 'You owe {{amount}}',
-    text: 'A card payment came out higher than its pot held.',
+    text: 'A card payment cost more than its pot held.',
     repay: 'Repay',
     action: 'Repay {{amount}}',
   },
@@ -70,8 +71,8 @@ export const en = {
 
 export const nl: Translation<typeof en> = {
   offer: {
-    title: 'Een pas die uit elk potje betaalt',
-    text: 'Jij kiest het potje en kunt altijd wisselen. De pas is gratis.',
+    title: 'Eén pas voor al je potjes',
+    text: 'Jij kiest uit welk potje hij betaalt en kunt altijd wisselen. De pas is gratis.',
   },
   blocked: {
     title: 'Deze pas is geblokkeerd',
@@ -82,6 +83,7 @@ export const nl: Translation<typeof en> = {
     title: 'Hier sturen we hem heen',
     text: 'Je pas gaat per post naar je adres.',
     name: 'Naam op de pas',
+    moved: 'Dit is mijn adres niet meer',
     confirm: 'Stuur naar dit adres',
   },
   onItsWay: { title: 'Je pas is onderweg', text: 'Activeer hem zodra je hem hebt.' },

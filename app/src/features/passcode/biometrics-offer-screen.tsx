@@ -8,7 +8,7 @@ import { Button } from '../../ui/button.tsx';
 import { Headline } from '../../ui/message.tsx';
 import { ErrorNotice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { enableBiometrics } from './passcode.ts';
+import { enableBiometrics } from './biometrics.ts';
 
 export interface BiometricsOffer {
   kind: BiometricKind;

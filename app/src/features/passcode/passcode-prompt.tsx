@@ -4,19 +4,20 @@ import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'rea
 import { useTranslation } from 'react-i18next';
 import { useSecrets, useSession } from '../../session/use-session.ts';
 import { DigitPad } from '../../ui/digit-pad.tsx';
-import { readBiometricKey, tryPasscode } from './passcode.ts';
+import { readBiometricKey } from './biometrics.ts';
+import { tryPasscode } from './passcode.ts';
 
 interface Props extends PropsWithChildren {
-  /** What the phone's own biometric prompt says. */
-  reason: string;
+  /** What the phone's own biometric prompt says. Without it, only the passcode will do. */
+  reason?: string;
   onKey: (key: SigningKey) => void;
 }
 
 /** Gets a signing key from the customer: by biometrics where those are on, or by passcode. */
-export function PasscodePrompt({ reason, onKey, children }: Props): ReactNode {
+export function PasscodePrompt({ reason = '', onKey, children }: Props): ReactNode {
   const { t } = useTranslation('passcode');
   const session = useSession();
-  const biometrics = useSecrets((secrets) => secrets.biometrics);
+  const biometrics = useSecrets((secrets) => (reason ? secrets.biometrics : null));
   const [error, setError] = useState<string>();
 
   const { mutate: askSensor } = useMutation({

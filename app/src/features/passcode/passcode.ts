@@ -7,23 +7,27 @@ import {
   randomSecret,
   type SigningKey,
 } from '@pots/contract';
-import type { BiometricKind } from '../../device/device.ts';
+import { v4 as newKey } from 'uuid';
 import { tokensOf, type Session } from '../../session/session.ts';
 
 function verifierOf(key: SigningKey): string {
   return bytesToHex(sha256(hexToBytes(key)));
 }
 
-/** Tells the server the public half of the passcode's key. The passcode itself goes nowhere. */
-export async function registerPasscode(
-  { vault, api }: Session,
-  passcode: string,
-): Promise<SigningKey> {
-  // Saved first, so that trying again after a lost reply sends the same key.
-  const passcodeSecret = vault.store.getState().passcodeSecret ?? randomSecret();
-  await vault.save({ passcodeSecret });
+/** The secret is saved before its first use, so a second try after a lost reply has the same key. */
+async function keyFor({ vault }: Session, passcode: string): Promise<SigningKey> {
+  const saved = vault.store.getState().passcodeSecret;
+  const passcodeSecret = saved ?? randomSecret();
+  if (!saved) await vault.save({ passcodeSecret });
 
-  const key = derivePasscodeKey(passcodeSecret, passcode);
+  return derivePasscodeKey(passcodeSecret, passcode);
+}
+
+/** Tells the server the public half of the passcode's key. The passcode itself goes nowhere. */
+export async function registerPasscode(session: Session, passcode: string): Promise<SigningKey> {
+  const { vault, api } = session;
+  const key = await keyFor(session, passcode);
+
   await api.setPasscodeKey({
     publicKey: publicKeyOf(key),
     refreshToken: tokensOf(vault).refreshToken,
@@ -39,17 +43,20 @@ export function startUsingPasscode({ vault }: Session, key: SigningKey): Promise
 
 /** Returns the signing key for the right passcode. The last wrong try ends the session. */
 export async function tryPasscode(
-  { vault, end }: Session,
+  session: Session,
   passcode: string,
 ): Promise<SigningKey | undefined> {
-  const { passcodeSecret, passcodeVerifier, wrongPasscodes } = vault.store.getState();
+  const { vault, end } = session;
+  await settlePasscodeChange(session);
+  const { passcodeVerifier, newPasscode, wrongPasscodes } = vault.store.getState();
 
   // Counted before it is checked, so that killing the app in between gains nothing.
   const tries = wrongPasscodes + 1;
   await vault.save({ wrongPasscodes: tries });
 
-  const key = passcodeSecret && derivePasscodeKey(passcodeSecret, passcode);
-  if (key && verifierOf(key) === passcodeVerifier && tries <= limits.passcodeTries) {
+  const key = await keyFor(session, passcode);
+  const isRight = [passcodeVerifier, newPasscode?.verifier].includes(verifierOf(key));
+  if (isRight && tries <= limits.passcodeTries) {
     await vault.save({ wrongPasscodes: 0 });
     return key;
   }
@@ -58,26 +65,37 @@ export async function tryPasscode(
   return undefined;
 }
 
-/** Makes a second key that the sensor guards, and has the passcode's key vouch for it. */
-export async function enableBiometrics(
-  { device, api, vault }: Session,
-  passcodeKey: SigningKey,
-  { kind, prompt }: { kind: BiometricKind; prompt: string },
-): Promise<void> {
-  const biometricKey = randomSecret();
+export type ChangeOutcome = 'changed' | 'unchanged' | 'unknown';
 
-  await device.biometrics.save(biometricKey, prompt);
-  await api.setBiometricKey({ publicKey: publicKeyOf(biometricKey) }, passcodeKey);
-  await vault.save({ biometrics: kind });
+export async function changePasscode(
+  session: Session,
+  currentKey: SigningKey,
+  passcode: string,
+): Promise<ChangeOutcome> {
+  const { vault, api } = session;
+  const key = await keyFor(session, passcode);
+  const idempotencyKey = newKey();
+
+  // Saved first, so that after a lost reply the phone can still find out which passcode holds.
+  await vault.save({ newPasscode: { verifier: verifierOf(key), idempotencyKey } });
+  await api
+    .changePasscodeKey({ publicKey: publicKeyOf(key), idempotencyKey }, currentKey)
+    .catch(() => {});
+
+  return settlePasscodeChange(session);
 }
 
-/** Undefined where the prompt was dismissed; null where the phone has voided the key. */
-export async function readBiometricKey(
-  { device, vault }: Session,
-  prompt: string,
-): Promise<SigningKey | null | undefined> {
-  const key = await device.biometrics.read(prompt).catch(() => undefined);
-  if (key === null) await vault.save({ biometrics: null });
+async function settlePasscodeChange({ vault, api }: Session): Promise<ChangeOutcome> {
+  const { newPasscode } = vault.store.getState();
+  if (!newPasscode) return 'unchanged';
 
-  return key;
+  const resolution = await api
+    .resolveKey({ idempotencyKey: newPasscode.idempotencyKey })
+    .catch(() => undefined);
+  if (!resolution) return 'unknown';
+
+  if (resolution.outcome === 'done') await vault.save({ passcodeVerifier: newPasscode.verifier });
+  await vault.save({ newPasscode: null });
+
+  return resolution.outcome === 'done' ? 'changed' : 'unchanged';
 }

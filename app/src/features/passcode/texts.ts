@@ -20,6 +20,19 @@ export const en = {
   biometricsText: 'It also confirms your payments. Your passcode keeps working.',
   biometricsChanged: 'The biometrics on this phone have changed. Use your passcode',
   notNow: 'Not now',
+  change: {
+    title: 'Change passcode',
+    current: 'Enter your current passcode',
+    changed: { title: 'Passcode changed', text: 'Use the new one from now on.' },
+    unchanged: {
+      title: 'Passcode not changed',
+      text: 'That did not work. Your old passcode still holds.',
+    },
+    unknown: {
+      title: 'We got no answer',
+      text: 'Remember both passcodes. Once you are online again, only one of them works.',
+    },
+  },
 } as const;
 
 export const nl: Translation<typeof en> = {
@@ -43,4 +56,17 @@ export const nl: Translation<typeof en> = {
   biometricsText: 'Je bevestigt er ook betalingen mee. Je toegangscode blijft werken.',
   biometricsChanged: 'De biometrie op deze telefoon is gewijzigd. Gebruik je toegangscode',
   notNow: 'Nu niet',
+  change: {
+    title: 'Toegangscode wijzigen',
+    current: 'Voer je huidige toegangscode in',
+    changed: { title: 'Toegangscode gewijzigd', text: 'Gebruik vanaf nu de nieuwe.' },
+    unchanged: {
+      title: 'Toegangscode niet gewijzigd',
+      text: 'Dat is niet gelukt. Je oude toegangscode geldt nog.',
+    },
+    unknown: {
+      title: 'We kregen geen antwoord',
+      text: 'Onthoud beide toegangscodes. Zodra je weer online bent, werkt er nog maar één.',
+    },
+  },
 };

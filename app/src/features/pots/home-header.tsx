@@ -19,7 +19,7 @@ export function HomeHeader(): ReactNode {
   const { t } = useTranslation('pots', { keyPrefix: 'home' });
   const format = useFormat();
   const navigation = useNavigation();
-  const { totalCents, iban, rate } = useAccount();
+  const { totalCents, iban, rate, accruedMilliCents } = useAccount();
   const action = { isCompact: true, isDisabled: useIsOffline() };
 
   return (
@@ -32,7 +32,10 @@ export function HomeHeader(): ReactNode {
       </Inline>
       <Amount cents={totalCents} colour="white" testID="total" />
       <Text variant="caption" colour="white">
-        {t('rate', { rate: format.percent(rate.annualPercent) })}
+        {t('interest', {
+          amount: format.money(Math.floor(accruedMilliCents / 1000)),
+          rate: format.percent(rate.annualPercent),
+        })}
       </Text>
 
       <Inline wraps gap={8} style={styles.actions}>

@@ -3,7 +3,7 @@ import type { Translation } from '../../i18n/translation.ts';
 export const en = {
   home: {
     total: 'Total balance',
-    rate: '{{rate}} interest a year',
+    interest: '{{amount}} interest this month · {{rate}} a year',
     copyIban: 'Copy your IBAN',
     copied: 'Copied',
     addMoney: 'Add money',
@@ -56,7 +56,7 @@ export const en = {
 export const nl: Translation<typeof en> = {
   home: {
     total: 'Totaal saldo',
-    rate: '{{rate}} rente per jaar',
+    interest: '{{amount}} rente deze maand · {{rate}} per jaar',
     copyIban: 'Kopieer je IBAN',
     copied: 'Gekopieerd',
     addMoney: 'Storten',

@@ -1,50 +1,65 @@
-import { formatPhone, type Customer } from '@pots/contract';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../api/overview.ts';
 import { useProfile } from '../../api/profile.ts';
 import { useFormat } from '../../i18n/format.ts';
 import { Badge } from '../../ui/badge.tsx';
-import { Card, Fact, Section } from '../../ui/card.tsx';
-import { Loaded } from '../../ui/loaded.tsx';
+import { Card, Section } from '../../ui/card.tsx';
+import { Icon } from '../../ui/icon.tsx';
 import { Row } from '../../ui/row.tsx';
 import { Screen, TabTitle } from '../../ui/screen.tsx';
 import { LogOutButton } from '../auth/log-out-button.tsx';
-import { countryName } from '../onboarding/country-field.tsx';
-import { AddressFact } from './address-fact.tsx';
+import { PromotionList } from '../promotions/promotion-list.tsx';
+import { Settings } from './settings.tsx';
+
+const COMING_SOON = ['directDebits', 'periodic', 'notifications'] as const;
 
 export function ProfileScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['profile', 'interest', 'ui']);
+  const { percent } = useFormat();
+  const navigation = useNavigation();
+  const { rate } = useAccount();
+
+  const customer = useProfile().data?.customer;
+  const name = customer ? `${customer.firstName} ${customer.lastName}` : '';
 
   return (
-    <Screen header={<TabTitle title={t('tabs.Profile')} />}>
-      <Loaded query={useProfile()}>
-        {({ customer, email }) => customer && <PersonalDetails customer={customer} email={email} />}
-      </Loaded>
-      <LogOutButton />
-    </Screen>
-  );
-}
-
-function PersonalDetails({ customer, email }: { customer: Customer; email: string }): ReactNode {
-  const { t } = useTranslation(['profile', 'onboarding']);
-  const { date, language } = useFormat();
-  const name = `${customer.firstName} ${customer.lastName}`;
-
-  return (
-    <>
+    <Screen header={<TabTitle title={t('ui:tabs.Profile')} />}>
       <Card>
-        <Row leading={<Badge initialsOf={name} />} title={name} subtitle={email} />
+        <Row
+          leading={<Badge initialsOf={name} />}
+          title={t('personalDetails')}
+          subtitle={name}
+          onPress={() => navigation.navigate('PersonalDetails')}
+        />
+        <Row
+          leading={<Badge icon="interest" />}
+          title={t('interest:title')}
+          subtitle={t('interest:rate', { rate: percent(rate.annualPercent) })}
+          onPress={() => navigation.navigate('Interest')}
+        />
       </Card>
 
-      <Section title={t('personalDetails')}>
+      <PromotionList />
+
+      <Section title={t('settings')}>
+        <Settings />
+      </Section>
+
+      <Section title={t('comingSoon.title')}>
         <Card>
-          <Fact name={t('onboarding:fields.birthDate')} value={date(customer.birthDate)} />
-          <Fact name={t('onboarding:fields.phone')} value={formatPhone(customer.phone)} />
-          <AddressFact customer={customer} />
-          <Fact name={t('residency')} value={countryName(customer.residencyCountry, language)} />
-          <Fact name={t('taxCountry')} value={countryName(customer.taxCountry, language)} />
+          {COMING_SOON.map((feature) => (
+            <Row
+              key={feature}
+              leading={<Icon name={feature} colour="muted" />}
+              title={t(`comingSoon.${feature}`)}
+            />
+          ))}
         </Card>
       </Section>
-    </>
+
+      <LogOutButton />
+    </Screen>
   );
 }

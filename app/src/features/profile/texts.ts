@@ -2,14 +2,48 @@ import type { Translation } from '../../i18n/translation.ts';
 
 export const en = {
   personalDetails: 'Personal details',
+  name: 'Name',
   address: 'Address',
   residency: 'Country of residence',
   taxCountry: 'Tax country',
+  changeContact: 'Change address or phone',
+  save: 'Save changes',
+  promotions: 'Promotions',
+  settings: 'Settings',
+  language: 'Language',
+  notifications: {
+    title: 'Notifications',
+    text: 'Nothing is sent yet',
+    denied: 'Your phone does not allow notifications from Pots',
+  },
+  comingSoon: {
+    title: 'Coming soon',
+    directDebits: 'Direct debits',
+    periodic: 'Periodic payments',
+    notifications: 'Notifications',
+  },
 } as const;
 
 export const nl: Translation<typeof en> = {
   personalDetails: 'Persoonlijke gegevens',
+  name: 'Naam',
   address: 'Adres',
   residency: 'Woonland',
   taxCountry: 'Belastingland',
+  changeContact: 'Adres of nummer wijzigen',
+  save: 'Wijzigingen opslaan',
+  promotions: 'Acties',
+  settings: 'Instellingen',
+  language: 'Taal',
+  notifications: {
+    title: 'Meldingen',
+    text: 'We sturen er nog geen',
+    denied: 'Je telefoon staat meldingen van Pots niet toe',
+  },
+  comingSoon: {
+    title: 'Binnenkort',
+    directDebits: "Automatische incasso's",
+    periodic: 'Periodieke betalingen',
+    notifications: 'Meldingen',
+  },
 };

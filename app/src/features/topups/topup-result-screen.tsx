@@ -1,6 +1,6 @@
 import type { Topup } from '@pots/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { potOrMain, refreshOverview, useAccount } from '../../api/overview.ts';
 import { useFormat } from '../../i18n/format.ts';
@@ -9,6 +9,7 @@ import { useSession } from '../../session/use-session.ts';
 import { Button } from '../../ui/button.tsx';
 import { Headline } from '../../ui/message.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { useHasLasted } from '../../ui/use-has-lasted.ts';
 
 const POLL_EVERY_MS = 1500;
 const POLL_FOR_MS = 2 * 60_000;
@@ -19,12 +20,7 @@ export function TopupResultScreen({
 }: ScreenProps<'TopupResult'>): ReactNode {
   const { t } = useTranslation(['topups', 'ui']);
   const { api, device, queryClient } = useSession();
-  const [hasGivenUp, setHasGivenUp] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setHasGivenUp(true), POLL_FOR_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const hasGivenUp = useHasLasted(true, POLL_FOR_MS);
 
   const { data: topup } = useQuery({
     queryKey: ['topup', params.topupId],

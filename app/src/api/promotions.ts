@@ -1,0 +1,31 @@
+import type { Promotion } from '@pots/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useSession } from '../session/use-session.ts';
+import { useClock } from '../ui/use-clock.ts';
+
+const POLL_MS = 10_000;
+
+/** Judged by the bank's time as it runs on, so that one from the cache also ends when it should. */
+export function useRunningPromotions({ isLive }: { isLive: boolean }): Promotion[] {
+  const { api } = useSession();
+  const { data, dataUpdatedAt } = useQuery({
+    queryKey: ['promotions'],
+    queryFn: () => api.promotions(),
+    refetchInterval: isLive && POLL_MS,
+  });
+
+  function runningAt(phoneNow: Date): Promotion[] {
+    if (!data) return [];
+
+    const nowMs = Date.parse(data.now) + Math.max(0, phoneNow.getTime() - dataUpdatedAt);
+    return data.promotions.filter(({ endsAt }) => nowMs <= Date.parse(endsAt));
+  }
+
+  const runningIds = useClock((now) =>
+    runningAt(now)
+      .map(({ id }) => id)
+      .join(),
+  );
+
+  return data?.promotions.filter(({ id }) => runningIds.includes(id)) ?? [];
+}

@@ -1,0 +1,88 @@
+import type { InterestMonth } from '@pots/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useInterestMonth } from '../../api/interest.ts';
+import { useFormat } from '../../i18n/format.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { Tile } from '../../ui/badge.tsx';
+import { Card, Fact, Section } from '../../ui/card.tsx';
+import { Loaded } from '../../ui/loaded.tsx';
+import { EmptyState } from '../../ui/message.tsx';
+import { Row } from '../../ui/row.tsx';
+import { Screen, TopBar } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+
+export function InterestMonthScreen({
+  route: { params },
+}: ScreenProps<'InterestMonth'>): ReactNode {
+  return (
+    <Screen header={<TopBar title={useFormat().month(params.month)} />}>
+      <Loaded query={useInterestMonth(params.month)}>{(month) => <Breakdown {...month} />}</Loaded>
+    </Screen>
+  );
+}
+
+function Breakdown({ days, pots, carriedInMilliCents, payout }: InterestMonth): ReactNode {
+  const { t } = useTranslation('interest', { keyPrefix: 'month' });
+  const { money, exactMoney, percent, date } = useFormat();
+
+  if (days.length === 0)
+    return <EmptyState icon="interest" title={t('empty')} text={t('method')} />;
+
+  const earnedMilliCents = days.reduce((sum, day) => sum + day.accruedMilliCents, 0);
+
+  return (
+    <>
+      <Card>
+        <Fact name={t('earned')} value={exactMoney(earnedMilliCents)} />
+        {carriedInMilliCents > 0 && (
+          <Fact name={t('carriedIn')} value={exactMoney(carriedInMilliCents)} />
+        )}
+        {payout && <Fact name={t('paid')} value={money(payout.paidCents)} />}
+        {payout && <Fact name={t('carriedOn')} value={exactMoney(payout.carriedMilliCents)} />}
+      </Card>
+      <Text variant="caption" colour="muted">
+        {t('method')}
+      </Text>
+
+      {pots.length > 0 && (
+        <Section title={t('byPot')}>
+          <Card>
+            {pots.map((pot) => (
+              <Row
+                key={pot.id}
+                leading={<Tile gradient={pot.colour} icon="pot" />}
+                title={pot.name}
+                trailing={<Earned {...pot} />}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+
+      <Section title={t('byDay')}>
+        <Card>
+          {days.map((day) => (
+            <Row
+              key={day.date}
+              title={date(day.date)}
+              subtitle={t('day', {
+                balance: money(day.eligibleCents),
+                rate: percent(day.annualPercent),
+              })}
+              trailing={<Earned {...day} />}
+            />
+          ))}
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+function Earned({ accruedMilliCents }: { accruedMilliCents: number }): ReactNode {
+  return (
+    <Text style={{ fontVariant: ['tabular-nums'] }}>
+      {useFormat().exactMoney(accruedMilliCents)}
+    </Text>
+  );
+}

@@ -1,0 +1,100 @@
+import { monthOf, type Interest } from '@pots/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useInterest } from '../../api/interest.ts';
+import { useAccount } from '../../api/overview.ts';
+import { useFormat } from '../../i18n/format.ts';
+import { Card, Fact, Section } from '../../ui/card.tsx';
+import { Icon } from '../../ui/icon.tsx';
+import { Loaded } from '../../ui/loaded.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Row } from '../../ui/row.tsx';
+import { Intro, Screen, TopBar } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { InterestChart, type MonthTotal } from './interest-chart.tsx';
+
+export function InterestScreen(): ReactNode {
+  const { t } = useTranslation('interest');
+  const { percent, roundMoney } = useFormat();
+  const { rate } = useAccount();
+
+  return (
+    <Screen header={<TopBar title={t('title')} />}>
+      <Intro
+        title={t('rate', { rate: percent(rate.annualPercent) })}
+        text={t('explanation', { cap: roundMoney(rate.capCents) })}
+      />
+      <Loaded query={useInterest()}>{(interest) => <History {...interest} />}</Loaded>
+    </Screen>
+  );
+}
+
+function History({ rates, payouts }: Interest): ReactNode {
+  const { t } = useTranslation('interest');
+  const { date, percent } = useFormat();
+  const { today, accruedMilliCents } = useAccount();
+
+  const announced = rates.filter(({ validFrom }) => validFrom > today).reverse();
+  const months: MonthTotal[] = [
+    { month: monthOf(today), cents: Math.floor(accruedMilliCents / 1000), isPaid: false },
+    ...payouts
+      .filter(({ month }) => month < monthOf(today))
+      .map(({ month, paidCents }) => ({ month, cents: paidCents, isPaid: true })),
+  ];
+
+  return (
+    <>
+      {announced.map(({ id, validFrom, annualPercent }) => (
+        <Notice
+          key={id}
+          tone="accent"
+          icon="interest"
+          title={t('announced', { date: date(validFrom), rate: percent(annualPercent) })}
+        />
+      ))}
+
+      <Section title={t('byMonth')}>
+        <Card>
+          {months.length > 1 && <InterestChart months={months} />}
+          {months.map((total) => (
+            <MonthRow key={total.month} {...total} />
+          ))}
+        </Card>
+      </Section>
+
+      <Section title={t('history')}>
+        <Card>
+          {rates.map(({ id, validFrom, annualPercent }) => (
+            <Fact
+              key={id}
+              name={t('since', { date: date(validFrom) })}
+              value={percent(annualPercent)}
+            />
+          ))}
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+function MonthRow({ month, cents, isPaid }: MonthTotal): ReactNode {
+  const { t } = useTranslation('interest');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const outcome = cents > 0 ? t('month.paid') : t('belowACent');
+
+  return (
+    <Row
+      title={format.month(month)}
+      subtitle={isPaid ? outcome : t('soFar')}
+      trailing={
+        <>
+          <Text variant="strong">{format.money(cents)}</Text>
+          <Icon name="next" colour="muted" />
+        </>
+      }
+      onPress={() => navigation.navigate('InterestMonth', { month })}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../api/overview.ts';
+import { useSecrets, useSession } from '../../session/use-session.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { ErrorNotice, Notice } from '../../ui/notice.tsx';
+import { SwitchRow } from '../../ui/switch-row.tsx';
+
+export function NotificationSwitch(): ReactNode {
+  const { t } = useTranslation(['profile', 'camera']);
+  const { api, device, vault } = useSession();
+  const isOffline = useIsOffline();
+
+  const choose = useMutation({
+    async mutationFn(isWanted: boolean) {
+      const pushToken = isWanted ? await device.askForPushToken() : null;
+
+      await (pushToken ? api.registerDevice(pushToken) : api.forgetDevice());
+      await vault.save({ hasNotifications: pushToken !== null });
+
+      return { wasDenied: isWanted && !pushToken };
+    },
+  });
+
+  const denied = choose.data?.wasDenied && (
+    <Notice
+      title={t('notifications.denied')}
+      action={{ label: t('camera:openSettings'), onPress: () => device.openSettings() }}
+    />
+  );
+
+  return (
+    <SwitchRow
+      leading={<Badge icon="notifications" />}
+      title={t('notifications.title')}
+      subtitle={t('notifications.text')}
+      isOn={useSecrets(({ hasNotifications }) => hasNotifications)}
+      onChange={choose.mutate}
+      isDisabled={isOffline || choose.isPending}
+      problem={choose.error ? <ErrorNotice error={choose.error} /> : denied}
+    />
+  );
+}

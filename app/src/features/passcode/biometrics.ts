@@ -1,0 +1,37 @@
+import { publicKeyOf, randomSecret, type SigningKey } from '@pots/contract';
+import { v4 as newKey } from 'uuid';
+import type { BiometricKind } from '../../device/device.ts';
+import type { Session } from '../../session/session.ts';
+
+/** Makes a second key that the sensor guards, and has the passcode's key vouch for it. */
+export async function enableBiometrics(
+  { device, api, vault }: Session,
+  passcodeKey: SigningKey,
+  { kind, prompt }: { kind: BiometricKind; prompt: string },
+): Promise<void> {
+  const biometricKey = randomSecret();
+
+  await device.biometrics.save(biometricKey, prompt);
+  await api.setBiometricKey(
+    { publicKey: publicKeyOf(biometricKey), idempotencyKey: newKey() },
+    passcodeKey,
+  );
+  await vault.save({ biometrics: kind });
+}
+
+export async function disableBiometrics({ device, api, vault }: Session): Promise<void> {
+  await api.removeBiometricKey();
+  await vault.save({ biometrics: null });
+  await device.biometrics.remove();
+}
+
+/** Undefined where the prompt was dismissed; null where the phone has voided the key. */
+export async function readBiometricKey(
+  { device, vault }: Session,
+  prompt: string,
+): Promise<SigningKey | null | undefined> {
+  const key = await device.biometrics.read(prompt).catch(() => undefined);
+  if (key === null) await vault.save({ biometrics: null });
+
+  return key;
+}

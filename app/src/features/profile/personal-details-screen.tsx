@@ -1,0 +1,50 @@
+import { formatPhone, type Profile } from '@pots/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../api/overview.ts';
+import { useProfile } from '../../api/profile.ts';
+import { useFormat } from '../../i18n/format.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { Button } from '../../ui/button.tsx';
+import { Card, Fact } from '../../ui/card.tsx';
+import { Loaded } from '../../ui/loaded.tsx';
+import { Screen, TopBar } from '../../ui/screen.tsx';
+import { countryName } from '../onboarding/country-field.tsx';
+import { AddressFact } from './address-fact.tsx';
+
+export function PersonalDetailsScreen({ navigation }: ScreenProps<'PersonalDetails'>): ReactNode {
+  const { t } = useTranslation('profile');
+
+  return (
+    <Screen
+      header={<TopBar title={t('personalDetails')} />}
+      footer={
+        <Button
+          label={t('changeContact')}
+          onPress={() => navigation.navigate('ChangeContact')}
+          isDisabled={useIsOffline()}
+        />
+      }
+    >
+      <Loaded query={useProfile()}>{(profile) => <Details {...profile} />}</Loaded>
+    </Screen>
+  );
+}
+
+function Details({ customer, email }: Profile): ReactNode {
+  const { t } = useTranslation(['profile', 'onboarding', 'auth']);
+  const { date, language } = useFormat();
+  if (!customer) return null;
+
+  return (
+    <Card>
+      <Fact name={t('name')} value={`${customer.firstName} ${customer.lastName}`} />
+      <Fact name={t('onboarding:fields.birthDate')} value={date(customer.birthDate)} />
+      <Fact name={t('auth:email')} value={email} />
+      <Fact name={t('onboarding:fields.phone')} value={formatPhone(customer.phone)} />
+      <AddressFact customer={customer} />
+      <Fact name={t('residency')} value={countryName(customer.residencyCountry, language)} />
+      <Fact name={t('taxCountry')} value={countryName(customer.taxCountry, language)} />
+    </Card>
+  );
+}
