@@ -15,7 +15,14 @@ export const cardEndpoints = {
     signed: true,
     input: z.strictObject({ idempotencyKey: id }),
     output: cardSchema,
-    refusals: ['card_exists', 'account_blocked', 'account_closed', 'cards_unavailable'],
+    refusals: [
+      'card_exists',
+      'account_blocked',
+      'account_closed',
+      'idempotency_key_reused',
+      'idempotency_key_voided',
+      'cards_unavailable',
+    ],
   },
   activateCard: {
     summary: 'Prove that the card has arrived, and choose its PIN. Five wrong tries block it.',
@@ -71,6 +78,7 @@ export const cardEndpoints = {
       'not_found',
       'insufficient_funds',
       'more_than_owed',
+      'account_blocked',
       'idempotency_key_reused',
       'idempotency_key_voided',
     ],

@@ -34,7 +34,9 @@ const interestMonthSchema = z.object({
   /** The fraction of a cent that the month before left. */
   carriedInMilliCents: milliCents,
   /** Null until the month has been paid out. */
-  payout: z.object({ paidCents: cents, carriedMilliCents: milliCents }).nullable(),
+  payout: z
+    .object({ paidCents: cents, carriedMilliCents: milliCents, paidInTransactionId: id.nullable() })
+    .nullable(),
 });
 export type InterestMonth = z.output<typeof interestMonthSchema>;
 

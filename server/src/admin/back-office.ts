@@ -95,7 +95,7 @@ function sendErrorPage(
     );
   }
 
-  request.log.error({ err: error }, 'back office request failed');
+  request.log.error({ reqId: request.id, err: error }, 'back office request failed');
   return sendNotice(reply.status(500), 'Something went wrong', 'Try again in a moment.');
 }
 

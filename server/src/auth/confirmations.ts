@@ -10,6 +10,8 @@ import {
 } from '@pots/contract';
 import AsyncLock from 'async-lock';
 import type { Bank } from '../bank.ts';
+import { changeOnce } from '../ledger/claim-key.ts';
+import { oncePerEvent } from '../ledger/once.ts';
 import type { Caller } from './callers.ts';
 import { revokePhone } from './phones.ts';
 
@@ -58,18 +60,22 @@ async function forgiveBadSignatures(
   { phoneId, accountId }: Caller,
   key: string,
 ): Promise<void> {
+  if (!accountId) return;
+
   const earlierUse = db
     .selectFrom('idempotencyKeys')
     .select('key')
-    .where('accountId', '=', accountId)
-    .where('key', '=', key);
+    .where((where) => where.and({ accountId, key }));
 
-  await db
-    .updateTable('phones')
-    .set({ badSignatures: 0 })
-    .where('id', '=', phoneId)
-    .where((where) => where.not(where.exists(earlierUse)))
-    .execute();
+  // Once, because a request that ends in a 503 leaves its key new.
+  await changeOnce(db, accountId, oncePerEvent('right passcode', key), (transaction) =>
+    transaction
+      .updateTable('phones')
+      .set({ badSignatures: 0 })
+      .where('id', '=', phoneId)
+      .where((where) => where.not(where.exists(earlierUse)))
+      .execute(),
+  );
 }
 
 async function isSignedBy(

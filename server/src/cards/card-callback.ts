@@ -1,4 +1,4 @@
-import { limits, salvageText, type RefusalCode } from '@pots/contract';
+import { centsToDecimal, limits, salvageText, type RefusalCode } from '@pots/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Bank } from '../bank.ts';
 import { after, DAY_MS } from '../clock.ts';
@@ -14,6 +14,7 @@ import {
 } from '../providers/card-processor.ts';
 
 const HOLD_LIFETIME_MS = 7 * DAY_MS;
+const LONGEST_HOLD_MS = 365 * DAY_MS;
 // A card transaction without a counterparty reads as a repayment.
 const UNNAMED_MERCHANT = '?';
 
@@ -35,8 +36,18 @@ async function answer(
   if (message.type === 'authorisation') return { approved: !refusal, reason: refusal };
 
   if (refusal && 'id' in message) {
-    const detail = `A ${message.type} of ${message.amountCents} cents names card ${message.cardId}.`;
-    await listForOperators(bank, { kind: 'unknown_card', reference: message.id, detail });
+    const { type, id: reference, amountCents, cardId } = message;
+    const detail = `A ${type} of €${centsToDecimal(amountCents)} for card ${cardId} was not booked.`;
+    const isUnknown = refusal === 'not_found';
+    const unplaced =
+      isUnknown && type === 'refund' ? ({ amountCents, book: 'card' } as const) : null;
+
+    await listForOperators(bank, {
+      kind: isUnknown ? 'unknown_card' : 'contradicting_card_message',
+      reference,
+      detail,
+      unplaced,
+    });
   }
 
   return {};
@@ -48,7 +59,8 @@ function commandFor(message: CardMessage, now: Date): CardCommand {
   switch (message.type) {
     case 'authorisation': {
       const { paymentId, expiresAt } = message;
-      const dueAt = expiresAt ?? after(now, HOLD_LIFETIME_MS).toISOString();
+      const askedMs = expiresAt ? Date.parse(expiresAt) - now.getTime() : HOLD_LIFETIME_MS;
+      const dueAt = after(now, Math.min(Math.max(0, askedMs), LONGEST_HOLD_MS)).toISOString();
       const expiry = { task: 'expire-card-holds', dueAt } as const;
 
       return { kind: 'authorise', cardId, paymentId, expiry, ...payment(message, paymentId) };
@@ -73,13 +85,13 @@ function commandFor(message: CardMessage, now: Date): CardCommand {
 }
 
 function payment(
-  { type, amountCents, merchantName }: Extract<CardMessage, { amountCents: number }>,
+  { type, paymentId, amountCents, merchantName }: Extract<CardMessage, { amountCents: number }>,
   messageId: string,
 ): Payment {
   const counterpartyName = salvageText(merchantName ?? '', limits.nameLength) || UNNAMED_MERCHANT;
 
   return {
-    once: oncePerEvent(`card ${type}`, messageId),
+    once: oncePerEvent(`card ${type}`, messageId, `${amountCents} for ${paymentId ?? ''}`),
     amountCents,
     label: { type: 'card', counterpartyName },
   };

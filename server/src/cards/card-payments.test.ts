@@ -232,6 +232,24 @@ test('a debt is listed for operators after 14 days, once', async ({ bank, card }
   expect(await listed()).toEqual([{ kind: 'old_debt' }]);
 });
 
+test('a message that comes again with another amount is declined or listed', async ({
+  bank,
+  anna,
+  card,
+}) => {
+  const payment = { ...card, id: crypto.randomUUID(), paymentId: 'p1', isFinal: true };
+  const tell = (type: 'authorisation' | 'settlement', amountCents: number) =>
+    bank.cardNetwork.tellPots({ ...payment, type, amountCents });
+
+  await tell('authorisation', 1_00);
+  expect(await tell('authorisation', 20_00)).toMatchObject({ approved: false });
+
+  await tell('settlement', 1_00);
+  await tell('settlement', 20_00);
+  expect(await bank.exceptionsAbout(payment.id)).toEqual(['contradicting_card_message']);
+  expect((await anna.balances()).Holiday).toBe(29_00);
+});
+
 test('an unknown card is declined, and its settlement is listed', async ({ bank, card }) => {
   for (const unknown of [{ cardId: crypto.randomUUID() }, { accountId: crypto.randomUUID() }]) {
     const payment = {

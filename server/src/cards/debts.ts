@@ -1,4 +1,4 @@
-import { dayOf } from '@pots/contract';
+import { centsToDecimal, dayOf } from '@pots/contract';
 import { sql } from 'kysely';
 import type { Bank } from '../bank.ts';
 import { listForOperators } from '../exceptions/exceptions.ts';
@@ -34,7 +34,7 @@ export async function listOldDebts(bank: Bank): Promise<void> {
     .execute();
 
   for (const { owedCents, ...debt } of debts) {
-    const detail = `${owedCents} cents have been owed for ${DAYS_TO_REPAY} days.`;
+    const detail = `€${centsToDecimal(owedCents)} has been owed for ${DAYS_TO_REPAY} days.`;
     await listForOperators(bank, { kind: 'old_debt', ...debt, detail });
   }
 }

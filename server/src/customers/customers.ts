@@ -17,10 +17,14 @@ export function searchCustomers(bank: Bank, text: string): Promise<CustomerFile[
   if (iban.ok) return customersWhere(bank, sql`iban = ${iban.value}`);
 
   const literal = searchKey(text).replace(/[\\%_]/gu, '\\$&');
-  if (literal.includes('@')) return customersWhere(bank, sql`email like ${`${literal}%`}`);
 
   const words = literal.split(' ').map((word) => sql`search_name like ${`%${word}%`}`);
-  return customersWhere(bank, sql`${sql.join(words, sql` and `)}`);
+  return customersWhere(
+    bank,
+    sql`auth_uid in (
+      select auth_uid from customers where ${sql.join(words, sql` and `)}
+      union all select id from logins where email like ${`${literal}%`})`,
+  );
 }
 
 export async function findCustomer(bank: Bank, id: string): Promise<CustomerFile> {

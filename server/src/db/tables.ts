@@ -139,6 +139,7 @@ export interface Tables {
     accountId: string;
     potId: string;
     task: string;
+    firstDueAt: Date;
   };
   entries: {
     id: string;
@@ -189,7 +190,6 @@ export interface Tables {
     id: string;
     position: Generated<number>;
     accountId: string;
-    idempotencyKey: string;
     linkedPotId: string;
     state: CardState;
     delivery: Pick<PersonalDetails, 'street' | 'postcode' | 'city' | 'country'> & { name: string };
@@ -225,7 +225,7 @@ export interface Tables {
     reference: string;
     accountId: string | null;
     detail: string;
-    unplaced: { amountCents: number; book: 'suspense' | 'ideal' } | null;
+    unplaced: { amountCents: number; book: 'suspense' | 'ideal' | 'card' } | null;
     placedIn: string | null;
     createdAt: Date;
     resolvedAt: Date | null;

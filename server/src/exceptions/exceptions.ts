@@ -10,6 +10,7 @@ interface Exception {
     | 'unreturnable_transfer'
     | 'money_in_closed_account'
     | 'unknown_card'
+    | 'contradicting_card_message'
     | 'old_debt'
     | 'unplaced_topup';
   /** The id of what it is about. A kind is listed once for each reference. */

@@ -1,9 +1,10 @@
 import { limits, Refusal } from '@pots/contract';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import { audited, type Desk } from '../audit/audit-log.ts';
 import type { Bank } from '../bank.ts';
 import type { Tables } from '../db/tables.ts';
 import { faultyField } from '../http/problems.ts';
+import { bookBankEntry } from '../ledger/bank-entry.ts';
 import { oncePerEvent } from '../ledger/once.ts';
 
 export type OpenException = Selectable<Tables['exceptions']> & { customerId: string | null };
@@ -25,7 +26,7 @@ export function openExceptions(
     .execute();
 }
 
-/** Takes an exception off the list. With an IBAN, its unplaced money goes to that account first. */
+/** Its unplaced money goes to the account with this IBAN; without one, it counts as paid back. */
 export async function resolveException(
   desk: Desk,
   id: string,
@@ -35,15 +36,37 @@ export async function resolveException(
   await placeMoney(desk, id);
 
   await audited(desk, async (transaction) => {
-    const { kind, reference } = await transaction
+    const now = desk.clock.now();
+    const { kind, reference, unplaced, placedIn, customerId } = await transaction
       .updateTable('exceptions')
-      .set({ resolvedAt: desk.clock.now() })
+      .set({ resolvedAt: now })
       .where('id', '=', id)
       .where('resolvedAt', 'is', null)
       .returningAll()
+      .returning(
+        sql<
+          string | undefined
+        >`(select customer_id from accounts where accounts.id = account_id)`.as('customerId'),
+      )
       .executeTakeFirstOrThrow(() => new Refusal('not_found'));
 
-    return { action: 'resolved an exception', detail: `${kind} ${reference}: ${note}` };
+    if (unplaced?.book === 'suspense' && !placedIn) {
+      await bookBankEntry(
+        transaction,
+        unplaced.amountCents,
+        { from: 'suspense', to: 'clearing' },
+        now,
+      );
+    }
+    if (kind === 'unplaced_topup') {
+      await transaction
+        .updateTable('topups')
+        .set({ status: placedIn ? 'paid' : 'failed' })
+        .where('id', '=', reference)
+        .execute();
+    }
+
+    return { action: 'resolved an exception', customerId, detail: `${kind} ${reference}: ${note}` };
   });
 }
 
@@ -64,11 +87,11 @@ function chooseAccount(desk: Desk, id: string, iban: string): Promise<void> {
       .set({ placedIn: account.id })
       .where('id', '=', id)
       .where('unplaced', 'is not', null)
-      .where('placedIn', 'is', null)
+      .where(sql`coalesce(placed_in, ${account.id})`, '=', account.id)
       .where('resolvedAt', 'is', null)
       .returning('detail')
       .executeTakeFirstOrThrow(() =>
-        faultyField('iban', 'must be empty: no money is left to place'),
+        faultyField('iban', 'is not the account that this money was given to'),
       );
 
     return { action: 'placed money', customerId: account.customerId, detail };

@@ -10,6 +10,8 @@ export async function createHttp({ settings, log }: Bank): Promise<FastifyInstan
   const http = fastify({
     loggerInstance: log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
+    // A logger for each request costs more than the one line that it would write.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: limits.jsonBytes,
     requestTimeout: 2 * MINUTE_MS,
   });

@@ -37,7 +37,7 @@ export function answerWithProblem(
     return reply.status(503).header('retry-after', 1).send({ status: 503, title: 'Too busy' });
   }
 
-  request.log.error({ err: error }, 'request failed');
+  request.log.error({ reqId: request.id, err: error }, 'request failed');
   return reply.status(500).send({ status: 500, title: 'Something went wrong on our side' });
 }
 

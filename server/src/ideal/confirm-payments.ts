@@ -12,11 +12,7 @@ export async function confirmIdealPayments(worker: Worker): Promise<void> {
   await forEachDuePayment(worker, (payment) => confirm(worker, idealScheme, payment));
 }
 
-async function confirm(
-  { db, ledger }: Bank,
-  scheme: IdealScheme,
-  payment: DuePayment,
-): Promise<void> {
+async function confirm({ ledger }: Bank, scheme: IdealScheme, payment: DuePayment): Promise<void> {
   const { id: transactionId, accountId, requestId, amountCents, payerName, payerIban } = payment;
   if (!requestId) throw new Error(`Payment ${transactionId} claims no request`);
 
@@ -27,11 +23,10 @@ async function confirm(
     ),
   );
 
-  if (accepted) {
-    await ledger.book(accountId, { kind: 'settle', transactionId, to: 'ideal' });
-    return;
-  }
-
-  await ledger.book(accountId, { kind: 'release', transactionId, reason: 'unspecified' });
-  await db.deleteFrom('claimedRequests').where('transactionId', '=', transactionId).execute();
+  await ledger.book(
+    accountId,
+    accepted
+      ? { kind: 'settle', transactionId, to: 'ideal' }
+      : { kind: 'release', transactionId, reason: 'unspecified' },
+  );
 }

@@ -184,11 +184,25 @@ test('if the scheme’s answer is lost, the payment stays pending until we know'
   expect((await anna.transactions())[0]?.state).toBe('booked');
 });
 
-test('a scheme that is down moves no money', async ({ bank, anna, holiday, order }) => {
-  bank.shop.mode = 'down';
+test('a scheme that is down is no result, and hides no earlier one', async ({
+  bank,
+  anna,
+  holiday,
+  order,
+}) => {
+  const payment = { ...holiday, idempotencyKey: crypto.randomUUID() };
+  const answers = [];
 
-  expect(await ending(anna.payOrder(order, holiday))).toBe('ideal_unavailable');
-  expect((await anna.balances()).Holiday).toBe(30_00);
+  for (const mode of ['down', 'accept', 'down'] as const) {
+    bank.shop.mode = mode;
+    answers.push([await ending(anna.payOrder(order, payment)), (await anna.balances()).Holiday]);
+  }
+
+  expect(answers).toEqual([
+    ['ideal_unavailable', 30_00],
+    ['ok', 18_00],
+    ['ok', 18_00],
+  ]);
 });
 
 test.for(['javascript:alert(1)', 'pots://ideal/another', 'tel:0900', 'no address'])(

@@ -1,4 +1,4 @@
-import { limits, Refusal, salvageText, type IdealRequest, type RefusalCode } from '@pots/contract';
+import { limits, Refusal, salvageText, type IdealRequest } from '@pots/contract';
 import type { Bank } from '../bank.ts';
 import type { Handler } from '../http/handler.ts';
 import { oncePerRequest } from '../ledger/once.ts';
@@ -24,11 +24,17 @@ export const cancelIdealRequest: Handler<'cancelIdealRequest'> = async (bank, { 
 export const payIdealRequest: Handler<'payIdealRequest'> = async (bank, input, { accountId }) => {
   const { requestId, potId, amountCents, merchantName } = input;
   const once = oncePerRequest('payIdealRequest', input);
-  const request = await lookUp(bank, requestId);
+  const request = await openRequest(bank, requestId).catch(asRefusal);
 
   // Through the ledger, because a repeat of the payment that made it "paid" must still succeed.
-  if (typeof request === 'string') {
-    return bank.ledger.book(accountId, { kind: 'refuse', once, code: request });
+  if (request instanceof Refusal) {
+    const { code } = request;
+    return bank.ledger.book(accountId, {
+      kind: 'refuse',
+      once,
+      code,
+      isProvisional: code === 'ideal_unavailable',
+    });
   }
   if (request.amountCents !== amountCents || request.merchantName !== merchantName) {
     return bank.ledger.book(accountId, { kind: 'refuse', once, code: 'ideal_changed' });
@@ -51,8 +57,7 @@ export const payIdealRequest: Handler<'payIdealRequest'> = async (bank, input, {
 
 /** The scheme may not have heard yet of a payment that we have already taken. */
 async function unpaidRequest(bank: Bank, requestId: string): Promise<IdealRequest> {
-  const request = await lookUp(bank, requestId);
-  if (typeof request === 'string') throw new Refusal(request);
+  const request = await openRequest(bank, requestId);
 
   const claim = await bank.db
     .selectFrom('claimedRequests')
@@ -64,12 +69,16 @@ async function unpaidRequest(bank: Bank, requestId: string): Promise<IdealReques
   return request;
 }
 
-/** The request if the scheme says that it is open, and otherwise why it cannot be paid. */
-async function lookUp(bank: Bank, requestId: string): Promise<IdealRequest | RefusalCode> {
+function asRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  throw error;
+}
+
+async function openRequest(bank: Bank, requestId: string): Promise<IdealRequest> {
   const request = await askScheme(bank, (scheme, options) => scheme.getRequest(requestId, options));
 
-  if (!request) return 'ideal_unknown';
-  if (request.status !== 'open') return REFUSALS[request.status];
+  if (!request) throw new Refusal('ideal_unknown');
+  if (request.status !== 'open') throw new Refusal(REFUSALS[request.status]);
 
   return {
     merchantName: salvageText(request.merchantName, limits.nameLength),

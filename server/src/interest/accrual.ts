@@ -14,6 +14,9 @@ export async function accrue(
 ): Promise<void> {
   const endOfDay = fromBankTime(addToDay(day, { days: 1 }));
 
+  // Waits for a rate that was scheduled just before midnight and has yet to commit.
+  await sql`lock table interest_rates in share mode`.execute(transaction);
+
   // Cents times percent times ten is milli-cents a year.
   await sql`
     with rate as (

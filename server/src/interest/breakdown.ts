@@ -32,7 +32,7 @@ export const interestMonth: Handler<'interestMonth'> = ({ db }, { month }, { acc
 
       const payout = await snapshot
         .selectFrom('interestPayouts')
-        .select(['paidCents', 'carriedMilliCents'])
+        .select(['paidCents', 'carriedMilliCents', 'transactionId as paidInTransactionId'])
         .where((where) => where.and({ accountId, month }))
         .executeTakeFirst();
 

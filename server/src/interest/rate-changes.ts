@@ -36,6 +36,7 @@ export async function previewRate(bank: Bank, change: RateChange): Promise<Yearl
 
 export function scheduleRate(desk: Desk, change: RateChange): Promise<void> {
   return audited(desk, async (transaction) => {
+    await sql`lock table interest_rates in row exclusive mode`.execute(transaction);
     refuseBackdating(desk, change);
     const { capCents } = await rateOn(transaction, change.validFrom);
 

@@ -1,7 +1,8 @@
 import { dayOf, monthOf, type Day } from '@pots/contract';
 import type { Selectable } from 'kysely';
 import type { Bank } from '../bank.ts';
-import { addToDay } from '../calendar.ts';
+import { addToDay, fromBankTime } from '../calendar.ts';
+import { isAnyHoldOverdue } from '../cards/expire-holds.ts';
 import type { Database } from '../db/database.ts';
 import type { Tables } from '../db/tables.ts';
 import { untilBatchesEnd } from '../ledger/until-batches-end.ts';
@@ -27,6 +28,10 @@ export async function runInterest(bank: Bank): Promise<void> {
   while (!bank.jobs.stopping.aborted) {
     const run = await dueRun(bank);
     if (!run) return;
+
+    // A reservation that has expired belongs in the day's closing balance. The next sweep retries.
+    const endOfDay = fromBankTime(addToDay(run.day, { days: 1 }));
+    if (run.kind === 'accrual' && (await isAnyHoldOverdue(bank.db, endOfDay))) return;
 
     await finishRun(bank, run);
   }

@@ -1,4 +1,4 @@
-import { Refusal } from '@pots/contract';
+import { Refusal, type AccountState } from '@pots/contract';
 import type { Database } from '../db/database.ts';
 import { withAccountLock } from './account-lock.ts';
 import { refusalOfRepeat, type KeyResult, type Once } from './once.ts';
@@ -32,14 +32,14 @@ export function changeOnce(
   db: Database,
   accountId: string,
   once: Once,
-  change: (transaction: Database) => Promise<unknown>,
+  change: (transaction: Database, state: AccountState) => Promise<unknown>,
 ): Promise<void> {
-  return withAccountLock(db, accountId, async (transaction) => {
+  return withAccountLock(db, accountId, async (transaction, state) => {
     const result = await claimKey(transaction, accountId, { ...once, refusalCode: null });
 
     const refusal = refusalOfRepeat(result, once);
     if (refusal) throw new Refusal(refusal);
 
-    if (result.isNew) await change(transaction);
+    if (result.isNew) await change(transaction, state);
   });
 }

@@ -63,6 +63,8 @@ export interface Refuse {
   kind: 'refuse';
   once: Once;
   code: RefusalCode;
+  /** Leaves a new key unused, as after a 503. */
+  isProvisional?: boolean;
 }
 
 /** A pending payment arrived. */
@@ -77,6 +79,8 @@ export interface Release {
   kind: 'release';
   transactionId: string;
   reason: FailureReason;
+  /** The day on which it should have come back, where that is before today. */
+  valueDay?: Day;
 }
 
 /** A payment arrived and was sent back. */

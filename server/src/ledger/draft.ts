@@ -51,7 +51,8 @@ export class Draft {
     if (earlier) return outcomeOf(account, earlier);
 
     const decision = decide(account, command, this.#context);
-    if (once) this.#remember(account, once, decision);
+    const isProvisional = command.kind === 'refuse' && command.isProvisional;
+    if (once && !isProvisional) this.#remember(account, once, decision);
     this.#book(account, command, decision);
     this.#noteCardPayment(account, decision);
 
@@ -125,7 +126,7 @@ export class Draft {
     const { kind } = command;
     const { now, today, newId } = this.#context;
     const entryId = newId();
-    const valueDay = (kind === 'credit' && command.valueDay) || today;
+    const valueDay = ('valueDay' in command && command.valueDay) || today;
 
     this.entries.push({ id: entryId, accountId: account.id, transactionId, kind, createdAt: now });
 

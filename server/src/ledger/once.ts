@@ -27,9 +27,13 @@ export function oncePerRequest(name: EndpointName, input: { idempotencyKey: stri
   return { origin: 'customer', key: input.idempotencyKey, requestHash };
 }
 
-/** For something that happened outside, such as `oncePerEvent('topup', topup.id)`. */
-export function oncePerEvent(source: string, id: string): Once {
-  return { origin: 'bank', key: deriveId(`${source} ${id}`, BANK_KEY_NAMESPACE), requestHash: '' };
+/** For something that happened outside. The same id with other content is refused. */
+export function oncePerEvent(source: string, id: string, content: string = ''): Once {
+  return {
+    origin: 'bank',
+    key: deriveId(`${source} ${id}`, BANK_KEY_NAMESPACE),
+    requestHash: content,
+  };
 }
 
 /** The refusal that a repeat of a key gets, if any. */

@@ -21,7 +21,7 @@ function bulkStatement<Item, Row extends QueryResultRow = never>(
   };
 }
 
-/** The SQL for a `$1` that holds ids. */
+// No plain joins here: planned while a table is small, one would go on reading all of that table.
 const THE_IDS = 'any(array(select json_array_elements_text($1)::uuid))';
 
 type AccountRow = Omit<Account, 'pots' | 'transactions' | 'keyResults' | 'cards' | 'cardPayments'>;
@@ -53,8 +53,11 @@ export const selectKeyResults = bulkStatement<
   `select wanted.*, request_hash as "requestHash", transaction_id as "transactionId",
      refusal_code as "refusalCode"
    from json_to_recordset($1) as wanted ("accountId" uuid, key uuid, origin key_origin)
-   join idempotency_keys as used
-     on (used.account_id, used.key, used.origin) = ("accountId", wanted.key, wanted.origin)`,
+   cross join lateral (
+     select * from idempotency_keys as used
+     where (used.account_id, used.key, used.origin) = ("accountId", wanted.key, wanted.origin)
+     limit 1
+   ) as used`,
 );
 
 export const selectTransactions = bulkStatement<string, TransactionRow>(
@@ -81,7 +84,9 @@ export const selectCardPayments = bulkStatement<Owned<{ paymentId?: string }>, O
   `select wanted.*, pot_id as "potId", hold_id as "holdId",
      settled_cents as "settledCents", is_closed as "isClosed"
    from json_to_recordset($1) as wanted ("accountId" uuid, "paymentId" text)
-   join card_payments on (account_id, payment_id) = ("accountId", "paymentId")`,
+   cross join lateral (
+     select * from card_payments where (account_id, payment_id) = ("accountId", "paymentId") limit 1
+   ) as payment`,
 );
 
 export const selectClaimedRequests = bulkStatement<string, { id: string }>(

@@ -2,8 +2,8 @@ import type { ClientBase } from 'pg';
 import type { Draft } from './draft.ts';
 
 interface Write {
-  rows: (draft: Draft) => unknown[];
-  /** Reads its rows, as a JSON array, from `$rows`. */
+  rows: (draft: Draft) => object;
+  /** Reads its rows, as JSON, from `$rows`. It joins no table, so it has only one possible plan. */
   sql: string;
 }
 
@@ -28,8 +28,8 @@ const WRITES: Write[] = [
   {
     rows: (draft) => [...draft.newPendingPayments.values()],
     sql: `
-      insert into pending_payments (id, account_id, pot_id, task, due_at)
-      select * from json_to_recordset($rows) as (
+      insert into pending_payments (id, account_id, pot_id, task, due_at, first_due_at)
+      select *, "dueAt" from json_to_recordset($rows) as (
         id uuid, "accountId" uuid, "potId" uuid, task text, "dueAt" timestamptz)`,
   },
   {
@@ -55,28 +55,28 @@ const WRITES: Write[] = [
         "bookingDay" date, "valueDay" date)`,
   },
   {
-    rows: (draft) => [...draft.changedPots].map(({ id, balanceCents }) => ({ id, balanceCents })),
+    rows: (draft) =>
+      Object.fromEntries(draft.changedPots.values().map((pot) => [pot.id, pot.balanceCents])),
     sql: `
-      update pots set balance_cents = "balanceCents"
-      from json_to_recordset($rows) as changed (id uuid, "balanceCents" bigint)
-      where pots.id = changed.id`,
+      update pots set balance_cents = ($rows::jsonb -> id::text)::bigint
+      where id = any(array(select jsonb_object_keys($rows)::uuid))`,
   },
   {
     rows: (draft) =>
-      [...draft.changedAccounts].map(({ id, spentDay, spentCents, owedCents, owedSince }) => ({
-        id,
-        spentDay,
-        spentCents,
-        owedCents,
-        owedSince,
-      })),
+      Object.fromEntries(
+        draft.changedAccounts
+          .values()
+          .map(({ id, spentDay, spentCents, owedCents, owedSince }) => [
+            id,
+            { spentDay, spentCents, owedCents, owedSince },
+          ]),
+      ),
     sql: `
-      update accounts
-      set revision = revision + 1, spent_day = "spentDay", spent_cents = "spentCents",
-        owed_cents = "owedCents", owed_since = "owedSince"
-      from json_to_recordset($rows) as changed (
-        id uuid, "spentDay" date, "spentCents" bigint, "owedCents" bigint, "owedSince" date)
-      where accounts.id = changed.id`,
+      update accounts set revision = revision + 1,
+        (spent_day, spent_cents, owed_cents, owed_since) = (
+          select * from jsonb_to_record($rows::jsonb -> id::text) as (
+            "spentDay" date, "spentCents" bigint, "owedCents" bigint, "owedSince" date))
+      where id = any(array(select jsonb_object_keys($rows)::uuid))`,
   },
   {
     rows: (draft) => draft.keyResults,
@@ -94,6 +94,15 @@ const WRITES: Write[] = [
       insert into claimed_requests (request_id, account_id, transaction_id)
       select * from json_to_recordset($rows) as (
         "requestId" text, "accountId" uuid, "transactionId" uuid)`,
+  },
+  {
+    rows: (draft) =>
+      [...draft.transactions.values()]
+        .filter(({ state }) => state === 'failed')
+        .map(({ id }) => id),
+    sql: `
+      delete from claimed_requests
+      where transaction_id = any(array(select json_array_elements_text($rows)::uuid))`,
   },
   {
     rows: (draft) => [...draft.cardPayments.values()],
@@ -118,7 +127,7 @@ const WRITES: Write[] = [
 ];
 
 const parts = WRITES.map(
-  ({ sql }, index) => `part_${index} as (${sql.replace('$rows', () => `$${index + 1}`)})`,
+  ({ sql }, index) => `part_${index} as (${sql.replaceAll('$rows', () => `$${index + 1}`)})`,
 );
 const STATEMENT = { name: 'write-draft', text: `with ${parts.join(', ')} select` };
 

@@ -16,6 +16,16 @@ export function allOperators({ db }: Bank): Promise<ListedOperator[]> {
 /** Holds from their next request. Nobody can disable themselves, which would lock the last one out. */
 export function disableOperator(desk: Desk, id: string): Promise<void> {
   return audited(desk, async (transaction) => {
+    // Two operators who disable each other at once must not both succeed.
+    const active = await transaction
+      .selectFrom('operators')
+      .select('id')
+      .where('disabledAt', 'is', null)
+      .orderBy('id')
+      .forNoKeyUpdate()
+      .execute();
+    if (!active.some((operator) => operator.id === desk.operatorId)) throw new Refusal('not_found');
+
     const { name } = await transaction
       .updateTable('operators')
       .set({ disabledAt: desk.clock.now() })

@@ -2,6 +2,7 @@ import { randomUUIDv7 as newId } from 'node:crypto';
 import { limits, Refusal } from '@pots/contract';
 import { audited, type Desk } from '../audit/audit-log.ts';
 import type { Bank } from '../bank.ts';
+import { toBankTime } from '../calendar.ts';
 import type { Tables } from '../db/tables.ts';
 import type { Handler } from '../http/handler.ts';
 
@@ -56,7 +57,7 @@ export async function draftPromotion(desk: Desk, content: Content): Promise<stri
       .insertInto('promotions')
       .values({ id, ...content, state: 'draft' })
       .execute();
-    return { action: 'drafted a promotion', detail: content.title };
+    return { action: 'drafted a promotion', detail: describe(content) };
   });
 
   return id;
@@ -68,13 +69,20 @@ export function changePromotion(
   change: Content | { state: 'published' | 'ended' },
 ): Promise<void> {
   return audited(desk, async (transaction) => {
-    const { title } = await transaction
+    const promotion = await transaction
       .updateTable('promotions')
       .set(change)
       .where('id', '=', id)
-      .returning('title')
+      .returningAll()
       .executeTakeFirstOrThrow(() => new Refusal('not_found'));
 
-    return { action: `${'state' in change ? change.state : 'edited'} a promotion`, detail: title };
+    return {
+      action: `${'state' in change ? change.state : 'edited'} a promotion`,
+      detail: describe(promotion),
+    };
   });
+}
+
+function describe({ title, body, startsAt, endsAt }: Content): string {
+  return `${title}, ${toBankTime(startsAt)} to ${toBankTime(endsAt)}: ${body}`;
 }

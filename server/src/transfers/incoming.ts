@@ -1,4 +1,4 @@
-import { limits, parseIban, salvageText } from '@pots/contract';
+import { centsToDecimal, limits, parseIban, salvageText } from '@pots/contract';
 import type { Bank } from '../bank.ts';
 import { listForOperators } from '../exceptions/exceptions.ts';
 import { oncePerEvent } from '../ledger/once.ts';
@@ -23,7 +23,7 @@ export async function receiveTransfer(bank: Bank, transfer: IncomingTransfer): P
     .executeTakeFirstOrThrow();
 
   if (first.payeeIban !== payeeIban || first.amountCents !== amountCents) {
-    const detail = `It came as ${first.amountCents} cents for ${first.payeeIban}, and again as ${amountCents} cents for ${payeeIban}.`;
+    const detail = `It came as ${describe(first)}, and again as ${describe(arrival)}.`;
     return listForOperators(bank, {
       kind: 'contradicting_incoming_transfer',
       reference: id,
@@ -35,6 +35,10 @@ export async function receiveTransfer(bank: Bank, transfer: IncomingTransfer): P
   const once = oncePerEvent('clearing', id);
   const returnCode = await creditPayee(bank, arrival, { once, from: 'clearing' });
   if (returnCode) await planReturn(bank, id, returnCode);
+}
+
+function describe({ amountCents, payeeIban }: Pick<Arrival, 'amountCents' | 'payeeIban'>): string {
+  return `€${centsToDecimal(amountCents)} for ${payeeIban}`;
 }
 
 /** Money is never refused for its text. */

@@ -1,3 +1,4 @@
+import { centsToDecimal } from '@pots/contract';
 import type { Selectable } from 'kysely';
 import { fromKysely } from 'pg-boss';
 import type { Bank } from '../bank.ts';
@@ -77,7 +78,7 @@ async function leaveToOperators(
   bank: Bank,
   { id, amountCents, payeeIban }: Unplaced,
 ): Promise<void> {
-  const detail = `${amountCents} cents for ${payeeIban} can be neither placed nor sent back.`;
+  const detail = `€${centsToDecimal(amountCents)} for ${payeeIban} can be neither placed nor sent back.`;
   await listForOperators(bank, {
     kind: 'unreturnable_transfer',
     reference: id,

@@ -60,7 +60,8 @@ const exceptionPage: Draw = async ({ desk, id, form }) => {
             unplaced && [
               field({ ...form.of('iban'), label: 'IBAN', isOptional: true }),
               html`<p class="muted">
-                That account gets ${euros(unplaced.amountCents)}. Leave it empty to move nothing.
+                That account gets ${euros(unplaced.amountCents)}. Leave it empty only if you have
+                paid the money back to its sender.
               </p>`,
             ]
           }

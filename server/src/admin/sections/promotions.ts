@@ -17,14 +17,17 @@ import { noFields, type Draw, type Section } from '../section.ts';
 
 const BODY_LENGTH = 1000;
 
-const bankTime = z.string().transform((text, context) => {
-  try {
-    return fromBankTime(text);
-  } catch {
-    context.addIssue('must be a time that occurs exactly once in Amsterdam');
-    return z.NEVER;
-  }
-});
+const bankTime = z
+  .string()
+  .regex(/^2\d{3}-/u, 'must be a date and a time')
+  .transform((text, context) => {
+    try {
+      return fromBankTime(text);
+    } catch {
+      context.addIssue('must be a time that occurs exactly once in Amsterdam');
+      return z.NEVER;
+    }
+  });
 
 const contentSchema = z
   .object({

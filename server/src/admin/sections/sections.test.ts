@@ -51,7 +51,7 @@ test('a customer is found by name, e-mail address or IBAN, and a wildcard is onl
 
   for (const q of [
     'nguyen THAO',
-    customer.email.toUpperCase(),
+    customer.email.slice(0, 14).toUpperCase(),
     ` ${iban.toLowerCase()}`,
     'thao\u0000',
   ])
@@ -158,6 +158,25 @@ test('unplaced money goes to one account, when two operators each choose another
   expect(textOf(await operator.open('/admin/books'))).toMatch(
     /Trial balance Balanced.*Suspense €0.00/u,
   );
+});
+
+test('unplaced money that an operator paid back by hand leaves suspense', async ({
+  bank,
+  operator,
+}) => {
+  await bank.otherBank.tellPots({
+    id: 'lost-2',
+    state: 'incoming',
+    amountCents: 7_00,
+    payeeIban: 'NL82POTS9285523916',
+  });
+  await bank.finishDueWork();
+  expect(textOf(await operator.open('/admin/books'))).toContain('Suspense €7.00');
+
+  const page = firstLink(await operator.open('/admin/exceptions'), '/admin/exceptions/[\\w-]+');
+  await operator.submit(page, { note: 'Paid back by hand', iban: '' });
+
+  expect(textOf(await operator.open('/admin/books'))).toContain('Suspense €0.00');
 });
 
 test('the books list a job that failed', async ({ bank, operator, anna, main }) => {

@@ -68,6 +68,7 @@ export const ledger = `
     account_id uuid not null,
     pot_id uuid not null,
     task text not null,
+    first_due_at timestamptz not null,
     due_at timestamptz not null,
     attempts integer not null default 0
   );

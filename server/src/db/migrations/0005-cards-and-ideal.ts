@@ -3,7 +3,6 @@ export const cardsAndIdeal = `
     id uuid primary key,
     position bigint generated always as identity,
     account_id uuid not null references accounts,
-    idempotency_key uuid not null,
     linked_pot_id uuid not null references pots,
     state text not null check (state in ('ordered', 'active', 'frozen', 'blocked')),
     delivery jsonb not null,
@@ -13,9 +12,9 @@ export const cardsAndIdeal = `
     activated_at timestamptz,
     -- Set while the processor has yet to hear of an order or a block.
     due_at timestamptz,
-    attempts integer not null default 0,
-    unique (account_id, idempotency_key)
+    attempts integer not null default 0
   );
+  create index on cards (account_id, position);
   create unique index on cards (account_id) where state <> 'blocked';
   create index on cards (due_at) where due_at is not null;
 

@@ -43,6 +43,7 @@ export function repay(
   const owedCents = account.owedCents - amountCents;
 
   if (!pot) return { refusal: 'not_found' };
+  if (account.state === 'blocked') return { refusal: 'account_blocked' };
   if (owedCents < 0) return { refusal: 'more_than_owed' };
   if (amountCents > pot.balanceCents) return { refusal: 'insufficient_funds' };
 
