@@ -1,2 +1,2 @@
-/** Expo writes these into the bundle when it is built. */
-declare const process: { env: { EXPO_PUBLIC_API_URL?: string } };
+/** Expo reads these when the app is built. */
+declare const process: { env: { EXPO_PUBLIC_API_URL?: string; GOOGLE_SERVICES_FILE?: string } };

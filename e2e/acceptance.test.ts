@@ -135,7 +135,7 @@ test('9. Linked pot cannot be deleted', async ({ app, anna }) => {
   await app.tap('Edit pot', 'Delete pot');
   await expect(app.alert('Link another pot first')).toBeVisible();
 
-  await app.choose('Link another pot', 'Main');
+  await app.sheet().getByRole('radio', { name: 'Main' }).click();
   await app.sheet().getByRole('button', { name: 'Delete pot' }).click();
   await expect(app.pot('')).toHaveText(['Main€0.00']);
 });

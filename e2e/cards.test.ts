@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.ts';
-import { storedOn } from './support/phone.ts';
+import { readableOn } from './support/offline.ts';
 import { openSandbox } from './support/sandbox.ts';
 
 test('a card is ordered, found in the letterbox, activated, lost and offered again', async ({
@@ -22,9 +22,9 @@ test('a card is ordered, found in the letterbox, activated, lost and offered aga
   async function activateWith(digits: string) {
     await app.fill({ 'Last four digits': digits });
     await app.tap('Continue');
-    await app.typeDigits('7391');
+    await app.typeDigits('0739');
     await expect(app.heading('Repeat your PIN')).toBeVisible();
-    await app.typeDigits('7391');
+    await app.typeDigits('0739');
     await expect(app.field('Passcode')).toBeAttached();
     await app.typeDigits();
   }
@@ -34,7 +34,8 @@ test('a card is ordered, found in the letterbox, activated, lost and offered aga
   await expect(app.alert('Those are not the last four digits')).toBeVisible();
   await activateWith(last4);
   await expect(card).toContainText(`${last4}Active`);
-  expect(JSON.stringify(await storedOn(page.frame('phone')!))).not.toMatch(/\b7391\b/u);
+  await expect.poll(() => readableOn(page.frame('phone')!)).toContain(`"${last4}"`);
+  expect(await readableOn(page.frame('phone')!)).not.toContain('"0739"');
 
   await app.row('Report lost').click();
   await app.tap('Block card');

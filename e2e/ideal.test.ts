@@ -73,6 +73,29 @@ test('a link waits for a log-in, and behind the lock with nothing shown', async 
   await expect(app.button('Pay €5.00')).toBeVisible();
 });
 
+test('a link that arrives behind the lock takes the place of an earlier one', async ({
+  page,
+  app,
+  bank,
+  anna,
+}) => {
+  await app.enterAs(anna);
+  await openLink(page, paymentLink(await bank.shop.placeOrder({ amountCents: 5_00 })));
+  await expect(app.button('Pay €5.00')).toBeVisible();
+  await page.clock.setSystemTime(Date.now() + 6 * 60_000);
+  await expect(app.heading('Enter your passcode')).toBeVisible();
+
+  await openLink(page, paymentLink(await bank.shop.placeOrder({ amountCents: 6_00 })));
+  await app.typeDigits('00000');
+  await expect(app.alert('Wrong passcode')).toBeVisible();
+  await expect(page.getByText('€6.00')).toHaveCount(0);
+
+  await app.typeDigits();
+  await expect(app.button('Pay €6.00')).toBeVisible();
+  await app.tap('Close');
+  await expect(app.pot('Main')).toBeVisible();
+});
+
 test('a pasted link that cannot be paid says why', async ({ app, bank, anna }) => {
   const linkOf = async (status: 'expired' | 'cancelled' | 'paid') =>
     paymentLink(await bank.shop.placeOrder({ amountCents: 5_00, status }));

@@ -1,5 +1,6 @@
 import { PASSCODE } from './support/app.ts';
 import { expect, test } from './support/fixtures.ts';
+import { readableOn } from './support/offline.ts';
 import { setAppState, storedOn } from './support/phone.ts';
 
 test('a passcode is typed twice, and is neither sent nor stored', async ({ page, app, anna }) => {
@@ -13,7 +14,7 @@ test('a passcode is typed twice, and is neither sent nor stored', async ({ page,
   await expect(app.alert('Those two differed')).toBeVisible();
   await app.setPasscode();
 
-  expect(JSON.stringify([sent, await storedOn(page)])).not.toMatch(
+  expect(JSON.stringify([sent, await readableOn(page)])).not.toMatch(
     new RegExp(`\\b${PASSCODE}\\b`, 'u'),
   );
 });

@@ -1,4 +1,4 @@
-import type { Biometrics, Device, KeyValueStore } from '@pots/app/src/device/device.ts';
+import type { Biometrics, Device, KeyValueStore, Push } from '@pots/app/src/device/device.ts';
 import { CameraWithSpecimen } from './camera-with-specimen.tsx';
 import { openBrowserSheet, openSystemDialog } from './system-dialogs.ts';
 
@@ -28,11 +28,26 @@ const biometrics: Biometrics = {
   },
 };
 
+const push: Push = {
+  async askForToken() {
+    const answer = await openSystemDialog('Allow Pots to send you notifications?', [
+      'Allow',
+      'Deny',
+    ]);
+
+    return answer === 'Allow' ? { token: crypto.randomUUID(), platform: 'android' } : null;
+  },
+
+  isAllowed: async () => true,
+  voidToken: async () => {},
+};
+
 /** Stands in for a phone. Its "keychain" is plain local storage, so it is for development only. */
 export const browser: Device = {
   storage: localStore('storage.'),
   keychain: localStore('keychain.'),
   biometrics,
+  push,
 
   Camera: CameraWithSpecimen,
   // Here a photo is a data address, so there is no file to delete.
@@ -58,15 +73,6 @@ export const browser: Device = {
     takeLink();
     addEventListener('hashchange', takeLink);
     return () => removeEventListener('hashchange', takeLink);
-  },
-
-  async askForPushToken() {
-    const answer = await openSystemDialog('Allow Pots to send you notifications?', [
-      'Allow',
-      'Deny',
-    ]);
-
-    return answer === 'Allow' ? { token: crypto.randomUUID(), platform: 'android' } : null;
   },
 
   hideInAppSwitcher() {},

@@ -14,10 +14,9 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   async bank({}, provide) {
-    const bank = await startTestBank({
-      now: new Date().toISOString(),
-      appUrl: process.env.APP_URL,
-    });
+    // Its clock stands still, so it starts ahead: the browser must not pass midnight without it.
+    const now = new Date(Date.now() + 10 * 60_000).toISOString();
+    const bank = await startTestBank({ now, appUrl: process.env.APP_URL });
     await bank.server.startWorkers();
 
     await provide(bank);

@@ -1,21 +1,24 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { bytesToUtf8, hexToBytes, managedNonce } from '@noble/ciphers/utils.js';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Frame, type Page } from '@playwright/test';
 import { storedOn } from './phone.ts';
 
-/** Waits until the offline cache, opened with the keychain's key, holds each of these texts. */
-export async function untilCached(page: Page, ...texts: string[]) {
-  await expect(async () => {
-    const stored = await storedOn(page);
-    const cipher = managedNonce(xchacha20poly1305)(
-      hexToBytes(JSON.parse(stored['keychain.cacheKey'])),
-    );
-    const shelves = ['overview', 'history'].map((name) =>
-      bytesToUtf8(cipher.decrypt(hexToBytes(stored[`storage.cache.${name}`]))),
-    );
+/** All that the phone keeps, with the offline cache opened by the keychain's key. */
+export async function readableOn(page: Page | Frame) {
+  const stored = await storedOn(page);
+  const cipher = () =>
+    managedNonce(xchacha20poly1305)(hexToBytes(JSON.parse(stored['keychain.cacheKey'])));
 
-    for (const text of texts) expect(shelves.join()).toContain(text);
-  }).toPass();
+  return Object.entries(stored)
+    .map(([key, value]) =>
+      key.startsWith('storage.cache.') ? bytesToUtf8(cipher().decrypt(hexToBytes(value))) : value,
+    )
+    .join();
+}
+
+export async function untilCached(page: Page, ...texts: string[]) {
+  for (const text of ['totalCents', ...texts])
+    await expect.poll(() => readableOn(page)).toContain(text);
 }
 
 /** The browser goes offline only once it has the app's own files, which a phone has installed. */

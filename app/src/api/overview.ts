@@ -15,6 +15,8 @@ import { refreshTransactions, rememberTransaction } from './transactions.ts';
 const OVERVIEW = ['overview'];
 const HEARTBEAT_MS = 3000;
 const PATIENCE_MS = 5000;
+const PATIENCE_WITH_OLD_DATA_MS = 1000;
+const OLD_AFTER_MS = 60_000;
 
 interface LiveOverview {
   query: UseQueryResult<Overview>;
@@ -31,7 +33,8 @@ export function useLiveOverview(): LiveOverview {
   });
 
   const hasNetwork = useSyncExternalStore(subscribeToNetwork, () => onlineManager.isOnline());
-  const isOverdue = useHasLasted(query.isFetching, PATIENCE_MS);
+  const isOld = useClock((now) => now.getTime() - query.dataUpdatedAt > OLD_AFTER_MS);
+  const isOverdue = useHasLasted(query.isFetching, isOld ? PATIENCE_WITH_OLD_DATA_MS : PATIENCE_MS);
   // A server that does not answer counts as being offline.
   const isOffline = !hasNetwork || isOverdue || query.error instanceof NoAnswer;
 

@@ -79,12 +79,15 @@ export function rememberTransaction(queryClient: QueryClient, transaction: Trans
   queryClient.setQueryData([TRANSACTIONS, transaction.id], transaction);
 }
 
-export function refreshTransactions(queryClient: QueryClient): void {
+export async function refreshTransactions(queryClient: QueryClient): Promise<void> {
+  // A first load that is under way would otherwise count as the reload.
+  await queryClient.cancelQueries({ queryKey: [TRANSACTIONS] });
+
   // A list reloads every page that it holds, and one that is out of sight needs only its first.
   queryClient.setQueriesData<InfiniteData<unknown>>(
     { queryKey: [TRANSACTIONS, 'list'], type: 'inactive' },
     (list) => list && { pages: list.pages.slice(0, 1), pageParams: list.pageParams.slice(0, 1) },
   );
 
-  void queryClient.invalidateQueries({ queryKey: [TRANSACTIONS] });
+  await queryClient.invalidateQueries({ queryKey: [TRANSACTIONS] });
 }

@@ -19,6 +19,13 @@ export interface Biometrics {
   remove(): Promise<void>;
 }
 
+export interface Push {
+  /** Null where the owner does not allow notifications. */
+  askForToken(): Promise<Input<'registerDevice'> | null>;
+  isAllowed(): Promise<boolean>;
+  voidToken(): Promise<void>;
+}
+
 export interface CameraProps {
   kind: PhotoKind;
   onPhoto: (uri: string) => void;
@@ -31,6 +38,7 @@ export interface Device {
   /** Encrypted, and on iOS it outlives the app. */
   keychain: KeyValueStore;
   biometrics: Biometrics;
+  push: Push;
 
   Camera: ComponentType<CameraProps>;
   readPhoto(uri: string): Promise<Uint8Array<ArrayBuffer>>;
@@ -45,8 +53,6 @@ export interface Device {
   /** Reports the link that started the app, and each later one. Returns how to stop listening. */
   onLink(listener: (url: string) => void): () => void;
 
-  /** Null where the owner does not allow notifications. */
-  askForPushToken(): Promise<Input<'registerDevice'> | null>;
   hideInAppSwitcher(): void;
   buzz(feeling: 'success' | 'error'): void;
 }

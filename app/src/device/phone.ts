@@ -2,13 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import * as Linking from 'expo-linking';
-import * as Notifications from 'expo-notifications';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { PhotoCamera } from '../features/onboarding/photo-camera.tsx';
 import type { Device } from './device.ts';
 import { biometrics, keychain } from './keychain.ts';
+import { push } from './push.ts';
 
 const FEEDBACK = {
   success: NotificationFeedbackType.Success,
@@ -20,6 +20,7 @@ export const phone: Device = {
   storage: AsyncStorage,
   keychain,
   biometrics,
+  push,
 
   Camera: PhotoCamera,
   readPhoto: (uri) => new File(uri).bytes(),
@@ -32,7 +33,10 @@ export const phone: Device = {
   openWebsite: (url) => void Linking.openURL(url),
 
   onLink(listener) {
-    void Linking.getInitialURL().then((url) => url && listener(url));
+    // Not getInitialURL, which on Android misses a link that revives a killed app.
+    const first = Linking.getLinkingURL();
+    Linking.clearInitialURL();
+    if (first) listener(first);
 
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();
@@ -41,20 +45,6 @@ export const phone: Device = {
   async openCheckout(url, returnUrl) {
     // Ephemeral, so that iOS does not ask whether Pots may "sign in" with the provider.
     await openAuthSessionAsync(url, returnUrl, { preferEphemeralSession: true });
-  },
-
-  async askForPushToken() {
-    // Android 13 asks for permission only once a channel exists.
-    await Notifications.setNotificationChannelAsync('account', {
-      name: 'Pots',
-      importance: Notifications.AndroidImportance.DEFAULT,
-    });
-
-    const { granted } = await Notifications.requestPermissionsAsync();
-    if (!granted) return null;
-
-    const token = await Notifications.getDevicePushTokenAsync();
-    return { token: String(token.data), platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   },
 
   hideInAppSwitcher() {

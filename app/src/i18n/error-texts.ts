@@ -151,7 +151,7 @@ export const nl: Record<Fault, string> = {
   account_closed: 'Je rekening is opgeheven',
   idempotency_key_reused: 'Dit is niet verstuurd. Probeer het opnieuw',
   idempotency_key_voided: 'Dit is niet verstuurd. Probeer het opnieuw',
-  amount_owed: 'Dan houd je minder over dan je nog moet betalen. Betaal dat eerst terug',
+  amount_owed: 'Dan houd je minder over dan je nog moet betalen. Los dat eerst af',
   more_than_owed: 'Dit is meer dan je nog moet betalen',
   pot_linked_to_card: 'Je pas betaalt uit dit potje. Koppel eerst een ander potje',
   card_exists: 'Je hebt al een pas',

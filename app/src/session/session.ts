@@ -44,7 +44,8 @@ export async function openSession(options: SessionOptions): Promise<Session> {
     if (!vault.isOpen()) return;
 
     // Logging out works offline too: the server then keeps a phone whose tokens are gone.
-    const { tokens } = vault.store.getState();
+    const { tokens, hasNotifications } = vault.store.getState();
+    if (hasNotifications) device.push.voidToken().catch(() => {});
     if (tokens) api.logOut({ refreshToken: tokens.refreshToken }).catch(() => {});
 
     queryClient.clear();

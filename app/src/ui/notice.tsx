@@ -1,8 +1,9 @@
 import { NoAnswer, Refusal } from '@pots/contract';
-import { useEffect, type ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { Fault } from '../i18n/error-texts.ts';
+import { IsCoveredContext } from './cover.ts';
 import { Icon, type IconName } from './icon.tsx';
 import { Inline, Stack } from './stack.tsx';
 import { Tappable } from './tappable.tsx';
@@ -11,9 +12,11 @@ import { size, useColours, type Tone } from './theme.ts';
 
 /** Has a screen reader say the text whenever it appears or changes. */
 export function useAnnouncement(text: string | undefined): void {
+  const isLocked = use(IsCoveredContext);
+
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    if (text && !isLocked) AccessibilityInfo.announceForAccessibility(text);
+  }, [text, isLocked]);
 }
 
 interface Props {

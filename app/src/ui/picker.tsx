@@ -63,22 +63,36 @@ function OptionSheet<Value>({
           {t('nothingFound')}
         </Text>
       ) : (
-        <Card>
-          {matches.map(({ value, ...row }) => (
-            <Row
-              key={String(value)}
-              {...row}
-              role="radio"
-              aria-checked={value === chosen}
-              trailing={value === chosen && <Icon name="check" colour="accent" />}
-              onPress={() => {
-                onClose();
-                onChange(value);
-              }}
-            />
-          ))}
-        </Card>
+        <OptionList
+          options={matches}
+          value={chosen}
+          onChange={(value) => {
+            onClose();
+            onChange(value);
+          }}
+        />
       )}
     </Sheet>
+  );
+}
+
+export function OptionList<Value>({
+  options,
+  value: chosen,
+  onChange,
+}: Omit<Choice<Value>, 'title'>): ReactNode {
+  return (
+    <Card>
+      {options.map(({ value, ...row }) => (
+        <Row
+          key={String(value)}
+          {...row}
+          role="radio"
+          aria-checked={value === chosen}
+          trailing={value === chosen && <Icon name="check" colour="accent" />}
+          onPress={() => onChange(value)}
+        />
+      ))}
+    </Card>
   );
 }

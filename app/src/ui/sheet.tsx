@@ -1,12 +1,11 @@
-import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from './button.tsx';
+import { IsAwayContext, IsCoveredContext } from './cover.ts';
 import { Bar, useEdges } from './screen.tsx';
 import { size, useColours } from './theme.ts';
-
-/** True behind the lock screen. A sheet is a window of its own, which would stay on top of it. */
-export const IsCoveredContext = createContext(false);
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -19,7 +18,11 @@ export function Sheet({ title, onClose, isTall, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { canvas, line } = useColours();
   const { top, bottom } = useEdges();
+  const navigation = use(NavigationContext);
+  const opacity = use(IsAwayContext) ? 0 : 1;
 
+  // A sheet is a window of its own, which would stay on top of another screen or of the lock.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
   if (use(IsCoveredContext)) return null;
 
   return (
@@ -33,7 +36,7 @@ export function Sheet({ title, onClose, isTall, children }: Props): ReactNode {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, { paddingTop: top + size.gap }]}
+        style={[styles.backdrop, { paddingTop: top + size.gap, opacity }]}
       >
         <View
           style={[

@@ -8,6 +8,6 @@ function everyTick(check: () => void): () => void {
 }
 
 /** Something that follows from the time. Its component is drawn again only when that changes. */
-export function useClock<Reading extends string | number>(read: (now: Date) => Reading): Reading {
+export function useClock<Reading extends string | boolean>(read: (now: Date) => Reading): Reading {
   return useSyncExternalStore(everyTick, () => read(new Date()));
 }

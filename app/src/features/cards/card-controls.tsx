@@ -11,13 +11,14 @@ import { Row } from '../../ui/row.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
 import { Text } from '../../ui/text.tsx';
-import { LinkPicker } from './link-picker.tsx';
+import { LinkChoice } from './link-choice.tsx';
 
 export function CardControls({ card }: { card: DebitCard }): ReactNode {
   const { t } = useTranslation('cards');
   const isOffline = useIsOffline();
   const pot = potOrMain(useAccount(), card.linkedPotId);
-  const [isReporting, setIsReporting] = useState(false);
+  const [sheet, setSheet] = useState<'link' | 'lost'>();
+  const close = (): void => setSheet(undefined);
 
   const freeze = useCardChange((api, isFrozen: boolean) =>
     api.freezeCard({ cardId: card.id, isFrozen }),
@@ -26,17 +27,13 @@ export function CardControls({ card }: { card: DebitCard }): ReactNode {
   return (
     <>
       <Card>
-        <LinkPicker card={card}>
-          {(open) => (
-            <Row
-              leading={<Tile gradient={pot.colour} icon="pot" />}
-              title={t('linkedPot')}
-              subtitle={pot.name}
-              onPress={open}
-              isDisabled={isOffline}
-            />
-          )}
-        </LinkPicker>
+        <Row
+          leading={<Tile gradient={pot.colour} icon="pot" />}
+          title={t('linkedPot')}
+          subtitle={pot.name}
+          onPress={() => setSheet('link')}
+          isDisabled={isOffline}
+        />
         {card.state !== 'ordered' && (
           <SwitchRow
             leading={<Badge icon="freeze" />}
@@ -52,12 +49,17 @@ export function CardControls({ card }: { card: DebitCard }): ReactNode {
           leading={<Badge icon="lost" />}
           title={t('lost.title')}
           subtitle={t('lost.text')}
-          onPress={() => setIsReporting(true)}
+          onPress={() => setSheet('lost')}
           isDisabled={isOffline}
         />
       </Card>
 
-      {isReporting && <ReportLost cardId={card.id} onClose={() => setIsReporting(false)} />}
+      {sheet === 'link' && (
+        <Sheet title={t('whichPot')} onClose={close}>
+          <LinkChoice card={card} onLinked={close} />
+        </Sheet>
+      )}
+      {sheet === 'lost' && <ReportLost cardId={card.id} onClose={close} />}
     </>
   );
 }

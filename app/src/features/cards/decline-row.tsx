@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { sendMove } from '../../api/money-actions.ts';
 import { potOrMain, useAccount, useIsOffline, useToday } from '../../api/overview.ts';
 import { useCardChange } from '../../api/card.ts';
+import { useTransactions } from '../../api/transactions.ts';
 import { useFormat } from '../../i18n/format.ts';
 import { useSession } from '../../session/use-session.ts';
 import { Badge } from '../../ui/badge.tsx';
@@ -40,9 +41,9 @@ export function DeclineRow({ decline }: { decline: Decline }): ReactNode {
   );
 }
 
-/** Nothing once the cause is gone. */
+/** Nothing once the cause is gone, or the card has been used again. */
 function Remedy({
-  decline: { reason, potId, amountCents, shortCents },
+  decline: { reason, potId, amountCents, shortCents, createdAt },
 }: {
   decline: Decline;
 }): ReactNode {
@@ -51,11 +52,15 @@ function Remedy({
   const account = useAccount();
   const { card, owedCents } = account;
   const pot = potOrMain(account, potId);
+  const hasTriedSince = useTransactions({ type: 'card' }).data?.some(
+    (other) => other.createdAt > createdAt,
+  );
 
   const unfreeze = useCardChange((api, cardId: string) =>
     api.freezeCard({ cardId, isFrozen: false }),
   );
 
+  if (hasTriedSince) return null;
   if (reason === 'card_frozen' && card?.state === 'frozen') {
     return (
       <RemedyButton

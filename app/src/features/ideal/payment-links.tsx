@@ -1,5 +1,6 @@
 import { parseIdealLink } from '@pots/contract';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import { useIsMutating } from '@tanstack/react-query';
 import {
   createContext,
   use,
@@ -10,7 +11,8 @@ import {
   type ReactNode,
 } from 'react';
 import type { Device } from '../../device/device.ts';
-import { IsCoveredContext } from '../../ui/sheet.tsx';
+import { openInPlaceOf } from '../../navigation/end-flow.ts';
+import { IsCoveredContext } from '../../ui/cover.ts';
 
 const WaitingLinkContext = createContext<{ requestId: string; forget: () => void } | undefined>(
   undefined,
@@ -44,11 +46,17 @@ export function useOpenPaymentLinks(): void {
   const navigation = useNavigation();
   const waiting = use(WaitingLinkContext);
   const isLocked = use(IsCoveredContext);
+  const isSending = useIsMutating() > 0;
 
   useEffect(() => {
-    if (!waiting || isLocked) return;
+    if (!waiting || isLocked || isSending) return;
 
     waiting.forget();
-    navigation.dispatch(StackActions.push('IdealPayment', { requestId: waiting.requestId }));
-  }, [navigation, waiting, isLocked]);
+    // An earlier request left underneath would invite paying for the same order twice.
+    navigation.dispatch(
+      openInPlaceOf(['Scan', 'IdealPayment', 'PaymentResult'], 'IdealPayment', {
+        requestId: waiting.requestId,
+      }),
+    );
+  }, [navigation, waiting, isLocked, isSending]);
 }

@@ -20,7 +20,7 @@ export const en = {
     byDay: 'Day by day',
     day: '{{balance}} at {{rate}}',
     method:
-      'A day earns its closing balance times the rate, divided by 365. We keep a thousandth of a cent, and pay the whole cents on the first of the month.',
+      'A day earns its closing balance times the rate, divided by 365. We calculate to a thousandth of a cent, and pay the whole cents on the first of the month.',
     empty: 'The first day is added after midnight',
     open: 'See how this adds up',
   },

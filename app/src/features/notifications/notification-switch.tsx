@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../api/overview.ts';
@@ -12,12 +12,19 @@ export function NotificationSwitch(): ReactNode {
   const { api, device, vault } = useSession();
   const isOffline = useIsOffline();
 
+  // Asked again whenever the app comes to the front: it can be taken back in the settings.
+  const permission = useQuery({
+    queryKey: ['push permission'],
+    queryFn: () => device.push.isAllowed(),
+  });
+
   const choose = useMutation({
     async mutationFn(isWanted: boolean) {
-      const pushToken = isWanted ? await device.askForPushToken() : null;
+      const pushToken = isWanted ? await device.push.askForToken() : null;
 
       await (pushToken ? api.registerDevice(pushToken) : api.forgetDevice());
       await vault.save({ hasNotifications: pushToken !== null });
+      await permission.refetch();
 
       return { wasDenied: isWanted && !pushToken };
     },
@@ -35,7 +42,7 @@ export function NotificationSwitch(): ReactNode {
       leading={<Badge icon="notifications" />}
       title={t('notifications.title')}
       subtitle={t('notifications.text')}
-      isOn={useSecrets(({ hasNotifications }) => hasNotifications)}
+      isOn={useSecrets(({ hasNotifications }) => hasNotifications) && permission.data !== false}
       onChange={choose.mutate}
       isDisabled={isOffline || choose.isPending}
       problem={choose.error ? <ErrorNotice error={choose.error} /> : denied}

@@ -12,7 +12,10 @@ const NAMES: Record<Language, Record<string, string | string[]>> = {
 };
 
 export function countryName(code: string, language: Language): string {
-  return [NAMES[language][code]].flat()[0] ?? code;
+  const names = [NAMES[language][code] ?? code].flat();
+
+  // The Dutch list starts with the ceremonial name, and ends with the everyday one.
+  return names.at(language === 'nl' ? -1 : 0) ?? code;
 }
 
 export function CountryField(props: {

@@ -1,6 +1,6 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { AppState, BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { IsCoveredContext } from '../../ui/sheet.tsx';
+import { IsAwayContext, IsCoveredContext } from '../../ui/cover.ts';
 import { OnTapContext } from '../../ui/tappable.tsx';
 import { IdleTimer } from './idle-timer.ts';
 import { UnlockScreen } from './unlock-screen.tsx';
@@ -59,7 +59,9 @@ export function AppLock({
         style={[styles.fill, (isLocked || isAway) && styles.covered]}
       >
         <IsCoveredContext value={isLocked}>
-          <OnTapContext value={idle.restart}>{state !== 'neverOpened' && children}</OnTapContext>
+          <IsAwayContext value={isAway}>
+            <OnTapContext value={idle.restart}>{state !== 'neverOpened' && children}</OnTapContext>
+          </IsAwayContext>
         </IsCoveredContext>
       </View>
 

@@ -7,7 +7,7 @@ import { Button } from '../../ui/button.tsx';
 import { Headline } from '../../ui/message.tsx';
 import { NewDigitsPad } from '../../ui/new-digits-pad.tsx';
 import { Screen, TopBar } from '../../ui/screen.tsx';
-import { IsCoveredContext } from '../../ui/sheet.tsx';
+import { IsCoveredContext } from '../../ui/cover.ts';
 import { Text } from '../../ui/text.tsx';
 import { PasscodePrompt } from './passcode-prompt.tsx';
 import { changePasscode, type ChangeOutcome } from './passcode.ts';

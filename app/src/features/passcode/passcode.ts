@@ -77,25 +77,27 @@ export async function changePasscode(
   const idempotencyKey = newKey();
 
   // Saved first, so that after a lost reply the phone can still find out which passcode holds.
-  await vault.save({ newPasscode: { verifier: verifierOf(key), idempotencyKey } });
-  await api
-    .changePasscodeKey({ publicKey: publicKeyOf(key), idempotencyKey }, currentKey)
-    .catch(() => {});
+  const verifier = verifierOf(key);
+  await vault.save({ newPasscode: { verifier, idempotencyKey } });
 
-  return settlePasscodeChange(session);
+  await api.changePasscodeKey({ publicKey: publicKeyOf(key), idempotencyKey }, currentKey).then(
+    () => vault.save({ passcodeVerifier: verifier, newPasscode: null }),
+    () => settlePasscodeChange(session),
+  );
+
+  const { passcodeVerifier, newPasscode } = vault.store.getState();
+  if (newPasscode) return 'unknown';
+
+  return passcodeVerifier === verifier ? 'changed' : 'unchanged';
 }
 
-async function settlePasscodeChange({ vault, api }: Session): Promise<ChangeOutcome> {
+async function settlePasscodeChange({ vault, api }: Session): Promise<void> {
   const { newPasscode } = vault.store.getState();
-  if (!newPasscode) return 'unchanged';
+  if (!newPasscode) return;
 
-  const resolution = await api
-    .resolveKey({ idempotencyKey: newPasscode.idempotencyKey })
-    .catch(() => undefined);
-  if (!resolution) return 'unknown';
+  const { verifier, idempotencyKey } = newPasscode;
+  const resolution = await api.resolveKey({ idempotencyKey }).catch(() => undefined);
 
-  if (resolution.outcome === 'done') await vault.save({ passcodeVerifier: newPasscode.verifier });
-  await vault.save({ newPasscode: null });
-
-  return resolution.outcome === 'done' ? 'changed' : 'unchanged';
+  if (resolution?.outcome === 'done') await vault.save({ passcodeVerifier: verifier });
+  if (resolution) await vault.save({ newPasscode: null });
 }

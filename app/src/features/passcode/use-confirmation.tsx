@@ -1,8 +1,8 @@
 import type { SigningKey } from '@pots/contract';
-import { useIsFocused } from '@react-navigation/native';
 import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IsCoveredContext, Sheet } from '../../ui/sheet.tsx';
+import { IsCoveredContext } from '../../ui/cover.ts';
+import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { PasscodePrompt } from './passcode-prompt.tsx';
 
@@ -18,10 +18,9 @@ interface Confirmation {
 export function useConfirmation(title: string): Confirmation {
   const [asked, setAsked] = useState<{ onConfirmed: OnConfirmed }>();
   const close = (): void => setAsked(undefined);
-  const isFocused = useIsFocused();
 
   // Otherwise the glance that unlocks the app would also confirm an abandoned payment.
-  if ((use(IsCoveredContext) || !isFocused) && asked) close();
+  if (use(IsCoveredContext) && asked) close();
 
   return {
     ask: (onConfirmed) => setAsked({ onConfirmed }),

@@ -1,8 +1,9 @@
 import type { IdealRequest } from '@pots/contract';
-import { useEffect, type ReactNode } from 'react';
+import { use, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../session/use-session.ts';
 import { Button } from '../../ui/button.tsx';
+import { IsCoveredContext } from '../../ui/cover.ts';
 
 /** Returns the customer to the shop when it is time, or sooner if they ask. */
 export function BackToMerchant({
@@ -14,18 +15,21 @@ export function BackToMerchant({
 }): ReactNode {
   const { t } = useTranslation('payments');
   const { device } = useSession();
+  const isLocked = use(IsCoveredContext);
+  const hasLeft = useRef(false);
+
+  const leave = useCallback(() => {
+    hasLeft.current = true;
+    if (returnUrl) device.openWebsite(returnUrl);
+  }, [device, returnUrl]);
 
   useEffect(() => {
-    if (isTime && returnUrl) device.openWebsite(returnUrl);
-  }, [device, isTime, returnUrl]);
-
-  if (!returnUrl) return null;
+    // Someone who comes back after the lock has come for something else.
+    if (isLocked) hasLeft.current = true;
+    if (isTime && !hasLeft.current) leave();
+  }, [isLocked, isTime, leave]);
 
   return (
-    <Button
-      look="soft"
-      label={t('backTo', { name: merchantName })}
-      onPress={() => device.openWebsite(returnUrl)}
-    />
+    returnUrl && <Button look="soft" label={t('backTo', { name: merchantName })} onPress={leave} />
   );
 }

@@ -10,7 +10,7 @@ import { Button } from '../../ui/button.tsx';
 import { ErrorNotice, Notice } from '../../ui/notice.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
-import { LinkPicker } from '../cards/link-picker.tsx';
+import { LinkChoice } from '../cards/link-choice.tsx';
 
 /** Deletes a pot, or says what stands in the way and offers to mend that. */
 export function DeletePot({ pot }: { pot: Pot }): ReactNode {
@@ -38,7 +38,7 @@ export function DeletePot({ pot }: { pot: Pot }): ReactNode {
 }
 
 function NextStep({ pot, onLeave }: { pot: Pot; onLeave: () => void }): ReactNode {
-  const { t } = useTranslation(['pots', 'cards', 'errors']);
+  const { t } = useTranslation(['pots', 'errors']);
   const { money } = useFormat();
   const { api, queryClient } = useSession();
   const navigation = useNavigation();
@@ -60,9 +60,7 @@ function NextStep({ pot, onLeave }: { pot: Pot; onLeave: () => void }): ReactNod
     return (
       <>
         <Notice icon="card" title={t('errors:pot_linked_to_card')} />
-        <LinkPicker card={card}>
-          {(open) => <Button label={t('cards:linkAnother')} onPress={open} />}
-        </LinkPicker>
+        <LinkChoice card={card} />
       </>
     );
   }

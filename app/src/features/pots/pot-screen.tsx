@@ -1,5 +1,5 @@
 import { isLinkedTo, type Pot } from '@pots/contract';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -86,12 +86,16 @@ function PotHeader({ pot }: { pot: Pot }): ReactNode {
             label={t('home.pay')}
             onPress={() => navigation.navigate('Transfer', { potId })}
           />
-          {card && card.state !== 'blocked' && !hasCard && (
+          {!hasCard && (
             <Button
               {...action}
               look="glass"
               label={t('cards:link')}
-              onPress={() => link.mutate(card.id)}
+              onPress={() =>
+                card && card.state !== 'blocked'
+                  ? link.mutate(card.id)
+                  : navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Card' }))
+              }
               isBusy={link.isPending}
             />
           )}
