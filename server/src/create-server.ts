@@ -1,7 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { backOffice } from './admin/back-office.ts';
 import type { TokenVerifier } from './auth/access-tokens.ts';
-import { createCallerLoader } from './auth/callers.ts';
 import { openBank, type Bank, type BankParts } from './bank.ts';
 import { cardCallback } from './cards/card-callback.ts';
 import { handlers } from './handlers.ts';
@@ -30,10 +29,9 @@ export interface Server extends AsyncDisposable {
 export async function createServer(parts: ServerParts): Promise<Server> {
   const bank = await openBank(parts);
   const { tokenVerifier } = parts;
-  const loadCaller = createCallerLoader(bank.db);
 
   const http = await createHttp(bank);
-  await http.register(apiRoutes, { bank, handlers, tokenVerifier, loadCaller });
+  await http.register(apiRoutes, { bank, handlers, tokenVerifier });
   await http.register(clearingCallback, { bank });
   await http.register(cardCallback, { bank });
   await http.register(topupWebhook, { bank });

@@ -1,6 +1,5 @@
 import { Refusal } from '@pots/contract';
-import DataLoader from 'dataloader';
-import { sql } from 'kysely';
+import { anyOf, batched } from '../db/batched.ts';
 import type { Database } from '../db/database.ts';
 import type { TokenSubject } from './access-tokens.ts';
 
@@ -15,41 +14,27 @@ export interface Caller extends TokenSubject {
 
 export type AccountHolder = Caller & { accountId: string };
 
-/** Refuses a phone that has been revoked. */
-export type LoadCaller = (subject: TokenSubject) => Promise<Caller>;
+/** Read afresh for each request, so that revoking a phone holds from the next one. */
+export async function loadCaller(
+  db: Database,
+  { phoneId, authUid }: TokenSubject,
+): Promise<Caller> {
+  const caller = await callerOfPhone(db, phoneId);
+  if (caller?.authUid !== authUid) throw new Refusal('unauthenticated');
 
-export function createCallerLoader(db: Database): LoadCaller {
-  // Never cached, so that revoking holds from the next request. Those that arrive together share
-  // one query.
-  const callers = new DataLoader((phoneIds: readonly string[]) => loadCallers(db, phoneIds), {
-    cache: false,
-    maxBatchSize: 200,
-    batchScheduleFn: setImmediate,
-  });
-
-  return async ({ phoneId, authUid }) => {
-    const caller = await callers.load(phoneId);
-    if (caller?.authUid !== authUid) throw new Refusal('unauthenticated');
-
-    return caller;
-  };
+  return caller;
 }
 
-async function loadCallers(
-  db: Database,
-  phoneIds: readonly string[],
-): Promise<(Caller | undefined)[]> {
+const callerOfPhone = batched(async (db: Database, phoneIds) => {
   const callers = await db
     .selectFrom('phones')
     .leftJoin('customers', 'customers.authUid', 'phones.authUid')
     .leftJoin('accounts', 'accounts.customerId', 'customers.id')
     .select(['phones.id as phoneId', 'phones.authUid', 'accounts.id as accountId'])
     .select(['passcodeKey', 'biometricKey', 'badSignatures'])
-    .where('phones.id', '=', sql<string>`any(${phoneIds})`)
+    .where('phones.id', '=', anyOf(phoneIds))
     .where('revokedAt', 'is', null)
     .execute();
 
-  const byPhone = new Map(callers.map((caller) => [caller.phoneId, caller]));
-
-  return phoneIds.map((phoneId) => byPhone.get(phoneId));
-}
+  return new Map(callers.map((caller) => [caller.phoneId, caller]));
+});

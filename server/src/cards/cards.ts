@@ -2,6 +2,7 @@ import { Refusal, type Card } from '@pots/contract';
 import type { Selectable, Updateable } from 'kysely';
 import { fromKysely } from 'pg-boss';
 import type { Bank } from '../bank.ts';
+import { anyOf } from '../db/batched.ts';
 import type { Database } from '../db/database.ts';
 import type { Tables } from '../db/tables.ts';
 import { withAccountLock } from '../ledger/account-lock.ts';
@@ -20,15 +21,21 @@ export function toCard({ id, state, last4, linkedPotId, orderedAt, activatedAt }
 }
 
 export async function newestCard(db: Database, accountId: string): Promise<Card | null> {
-  const card = await db
+  return (await newestCards(db, [accountId])).get(accountId) ?? null;
+}
+
+export async function newestCards(
+  db: Database,
+  accountIds: readonly string[],
+): Promise<Map<string, Card>> {
+  const oldestFirst = await db
     .selectFrom('cards')
     .selectAll()
-    .where('accountId', '=', accountId)
-    .orderBy('position', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+    .where('accountId', '=', anyOf(accountIds))
+    .orderBy('position')
+    .execute();
 
-  return card ? toCard(card) : null;
+  return new Map(oldestFirst.map((card) => [card.accountId, toCard(card)]));
 }
 
 /** Changes a card under the account's lock, so that it holds for the very next payment. */

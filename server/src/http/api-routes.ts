@@ -10,7 +10,7 @@ import {
 } from '@pots/contract';
 import type { FastifyInstance, FastifyRequest, onRequestHookHandler } from 'fastify';
 import type { TokenSubject, TokenVerifier } from '../auth/access-tokens.ts';
-import type { Caller, LoadCaller } from '../auth/callers.ts';
+import { loadCaller, type Caller } from '../auth/callers.ts';
 import { confirmedCaller } from '../auth/confirmations.ts';
 import type { Bank } from '../bank.ts';
 import type { Handlers } from './handler.ts';
@@ -20,7 +20,6 @@ interface Api {
   bank: Bank;
   handlers: Handlers;
   tokenVerifier: TokenVerifier;
-  loadCaller: LoadCaller;
 }
 
 interface ApiRequest {
@@ -41,7 +40,7 @@ export async function apiRoutes(http: FastifyInstance, api: Api): Promise<void> 
 
 function addRoute(
   http: FastifyInstance,
-  { bank, handlers, tokenVerifier, loadCaller }: Api,
+  { bank, handlers, tokenVerifier }: Api,
   name: EndpointName,
 ): void {
   const endpoint: Endpoint = endpoints[name];
@@ -54,7 +53,7 @@ function addRoute(
   ) => Promise<unknown>;
 
   async function admit(subject: TokenSubject): Promise<Caller> {
-    const caller = await loadCaller(subject);
+    const caller = await loadCaller(bank.db, subject);
     if (endpoint.access === 'accountHolder' && !caller.accountId) throw new Refusal('not_approved');
 
     return caller;

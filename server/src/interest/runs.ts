@@ -16,7 +16,7 @@ type RunKey = Pick<InterestRun, 'kind' | 'day'>;
 // A payout shares the ledger's queue with payments, which wait behind at most one chunk.
 const KINDS = {
   accrual: { work: accrue, chunkAccounts: 10_000 },
-  payout: { work: payOut, chunkAccounts: 400 },
+  payout: { work: payOut, chunkAccounts: 600 },
 };
 
 /**

@@ -5,7 +5,7 @@ import type { Outcome } from './draft.ts';
 import type { Submission, WhenLocked } from './load-batch.ts';
 
 /** Batches in flight. */
-export const LANES = 2;
+export const LANES = 3;
 /** Accounts that may be waiting for another transaction's lock, or being retried, at one time. */
 export const SIDE_LANES = 4;
 const BATCH_COMMANDS = 100;

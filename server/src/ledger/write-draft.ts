@@ -55,28 +55,30 @@ const WRITES: Write[] = [
         "bookingDay" date, "valueDay" date)`,
   },
   {
-    rows: (draft) =>
-      Object.fromEntries(draft.changedPots.values().map((pot) => [pot.id, pot.balanceCents])),
+    rows: (draft) => [...draft.changedPots].map(({ id, balanceCents }) => ({ id, balanceCents })),
     sql: `
-      update pots set balance_cents = ($rows::jsonb -> id::text)::bigint
-      where id = any(array(select jsonb_object_keys($rows)::uuid))`,
+      update pots set balance_cents = (
+        select "balanceCents"
+        from json_to_recordset($rows) as changed (id uuid, "balanceCents" bigint)
+        where changed.id = pots.id limit 1)
+      where id = any(array(select * from json_to_recordset($rows) as (id uuid)))`,
   },
   {
     rows: (draft) =>
-      Object.fromEntries(
-        draft.changedAccounts
-          .values()
-          .map(({ id, spentDay, spentCents, owedCents, owedSince }) => [
-            id,
-            { spentDay, spentCents, owedCents, owedSince },
-          ]),
-      ),
+      [...draft.changedAccounts].map(({ id, spentDay, spentCents, owedCents, owedSince }) => ({
+        id,
+        spentDay,
+        spentCents,
+        owedCents,
+        owedSince,
+      })),
     sql: `
-      update accounts set revision = revision + 1,
-        (spent_day, spent_cents, owed_cents, owed_since) = (
-          select * from jsonb_to_record($rows::jsonb -> id::text) as (
-            "spentDay" date, "spentCents" bigint, "owedCents" bigint, "owedSince" date))
-      where id = any(array(select jsonb_object_keys($rows)::uuid))`,
+      update accounts set (revision, spent_day, spent_cents, owed_cents, owed_since) = (
+        select revision + 1, "spentDay", "spentCents", "owedCents", "owedSince"
+        from json_to_recordset($rows) as changed (
+          id uuid, "spentDay" date, "spentCents" bigint, "owedCents" bigint, "owedSince" date)
+        where changed.id = accounts.id limit 1)
+      where id = any(array(select * from json_to_recordset($rows) as (id uuid)))`,
   },
   {
     rows: (draft) => draft.keyResults,

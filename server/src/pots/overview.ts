@@ -1,30 +1,48 @@
-import { dayOf, monthOf, type Overview } from '@pots/contract';
+import { dayOf, monthOf, Refusal, type Overview } from '@pots/contract';
 import type { Bank } from '../bank.ts';
-import { newestCard } from '../cards/cards.ts';
+import { newestCards } from '../cards/cards.ts';
+import { anyOf, batched } from '../db/batched.ts';
 import type { Handler } from '../http/handler.ts';
 import { accruedIn } from '../interest/accrued.ts';
 import { rateOn } from '../interest/rates.ts';
-import { livePots } from './live-pots.ts';
+import { livePotsByAccount } from './live-pots.ts';
 
-export const overview: Handler<'overview'> = (bank, _input, { accountId }) =>
-  readOverview(bank, accountId);
+export const overview: Handler<'overview'> = async (bank, _input, { accountId }) => {
+  const found = await readOverview(bank, accountId);
+  if (!found) throw new Refusal('not_found');
 
-export async function readOverview({ db, clock }: Bank, accountId: string): Promise<Overview> {
+  return found;
+};
+
+// Batched, because every open app polls for it.
+export const readOverview = batched(async ({ db, clock }: Bank, accountIds) => {
   const today = dayOf(clock.now());
 
-  const [account, pots, rate, card] = await Promise.all([
+  const [accounts, potsByAccount, cards, rate] = await Promise.all([
     db
       .selectFrom('accounts')
-      .select(['iban', 'state', 'revision', 'owedCents'])
+      .select(['id as accountId', 'iban', 'state', 'revision', 'owedCents'])
       .select(accruedIn(monthOf(today)).as('accruedMilliCents'))
-      .where('id', '=', accountId)
-      .executeTakeFirstOrThrow(),
-    livePots(db, accountId),
+      .where('id', '=', anyOf(accountIds))
+      .execute(),
+    livePotsByAccount(db, accountIds),
+    newestCards(db, accountIds),
     rateOn(db, today),
-    newestCard(db, accountId),
   ]);
 
-  const totalCents = pots.reduce((total, pot) => total + pot.balanceCents, 0);
+  const overviews = accounts.map((account): Overview => {
+    const pots = potsByAccount.get(account.accountId) ?? [];
+    const totalCents = pots.reduce((total, pot) => total + pot.balanceCents, 0);
 
-  return { accountId, ...account, today, totalCents, rate, pots, card };
-}
+    return {
+      ...account,
+      today,
+      totalCents,
+      rate,
+      pots,
+      card: cards.get(account.accountId) ?? null,
+    };
+  });
+
+  return new Map(overviews.map((one) => [one.accountId, one]));
+});
