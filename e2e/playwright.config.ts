@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -11,7 +12,8 @@ if (!executablePath) throw new Error('Put Chromium on PATH, or set CHROMIUM_PATH
 export default defineConfig({
   globalSetup: './support/serve-app.ts',
   fullyParallel: true,
-  workers: 3,
+  // Each has a bank with up to 30 connections, and PostgreSQL allows 100 by default.
+  workers: Math.min(3, availableParallelism()),
   forbidOnly: true,
   timeout: 180_000,
   expect: { timeout: 20_000, toPass: { timeout: 30_000 } },

@@ -14,31 +14,37 @@ export interface MessageProps extends PropsWithChildren {
 }
 
 /** The news that a whole screen is about, such as how a payment ended. */
-export function Headline({ icon, tone, title, text, children }: MessageProps): ReactNode {
-  useAnnouncement(title);
+export function Headline(message: MessageProps): ReactNode {
+  useAnnouncement(message.title);
 
   return (
     <Middle aria-live="polite" style={{ paddingVertical: 24 }}>
-      <Badge icon={icon} tone={tone} isLarge />
-      <Text role="heading" variant="title" isCentred>
-        {title}
-      </Text>
-      {text ? (
-        <Text colour="muted" isCentred>
-          {text}
-        </Text>
-      ) : null}
-      {children}
+      <Message {...message} variant="title" />
     </Middle>
   );
 }
 
 /** Stands where content is missing: a small picture, a sentence and one action. */
-export function EmptyState({ icon, tone, title, text, children }: MessageProps): ReactNode {
+export function EmptyState(message: MessageProps): ReactNode {
   return (
     <Middle style={{ padding: 24 }}>
+      <Message {...message} variant="heading" />
+    </Middle>
+  );
+}
+
+function Message({
+  icon,
+  tone,
+  title,
+  text,
+  children,
+  variant,
+}: MessageProps & { variant: 'title' | 'heading' }): ReactNode {
+  return (
+    <>
       <Badge icon={icon} tone={tone} isLarge />
-      <Text variant="heading" isCentred>
+      <Text role="heading" variant={variant} isCentred>
         {title}
       </Text>
       {text ? (
@@ -47,6 +53,6 @@ export function EmptyState({ icon, tone, title, text, children }: MessageProps):
         </Text>
       ) : null}
       {children}
-    </Middle>
+    </>
   );
 }
